@@ -1,0 +1,30 @@
+import type { NetPayResult } from '../netPay/calculateNetPay';
+import { sumDeductions } from '../netPay/deductions';
+import { hasCombinedHealthLine, type PayslipDeductions } from './payslip';
+
+export type PayslipTotals = Readonly<{
+  deductions: PayslipDeductions;
+  otherDeductions: number;
+  paidAmount: number;
+}>;
+
+export type Reconciliation = Readonly<{
+  totalDeduction: number;
+  expectedPaidAmount: number;
+  /** Positive when less was paid than the deductions account for. */
+  unexplainedAmount: number;
+}>;
+
+/** Compares `paidAmount` with gross less all deductions. An empty line counts as calculated. */
+export function reconcilePayslip(
+  { deductions, otherDeductions, paidAmount }: PayslipTotals,
+  result: NetPayResult,
+): Reconciliation {
+  const longTermCarePremium = hasCombinedHealthLine(deductions, result)
+    ? 0
+    : result.longTermCarePremium;
+  const totalDeduction =
+    sumDeductions({ ...result, longTermCarePremium, ...deductions }) + otherDeductions;
+  const expectedPaidAmount = result.monthlyGross - totalDeduction;
+  return { totalDeduction, expectedPaidAmount, unexplainedAmount: expectedPaidAmount - paidAmount };
+}
