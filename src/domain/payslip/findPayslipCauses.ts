@@ -22,6 +22,12 @@ import {
 
 export type PayslipCauses = Partial<Record<DeductionId, PayslipCause>>;
 
+/** Maps a deduction that is a percentage of another deduction to that source. */
+const SOURCE_DEDUCTION_IDS: Partial<Record<DeductionId, DeductionId>> = {
+  longTermCarePremium: 'healthPremium',
+  localIncomeTax: 'incomeTax',
+};
+
 /**
  * Finds, for each typed deduction that differs from `scenario`'s, the simplest cause that reproduces
  * it exactly. A deduction that matches, or that nothing reproduces, has no entry.
@@ -40,7 +46,9 @@ export function findPayslipCauses(
     const { input, rateSet } = cause.scenario;
     const causeResult = resultCache.get(cause.scenario) ?? calculateNetPay(input, rateSet);
     resultCache.set(cause.scenario, causeResult);
-    return causeResult[id] === typed[id];
+    if (causeResult[id] !== typed[id]) return false;
+    // An exemption gives 0 whatever the source deduction is.
+    return cause.kind === 'notEnrolled' || matchesSourceDeduction(id, typed, causeResult);
   }
 
   function recordFirstMatch(id: DeductionId, candidates: readonly PayslipCause[]): void {
@@ -51,6 +59,8 @@ export function findPayslipCauses(
 
   function listBaseCauses(insurance: Insurance): PayslipCause[] {
     if (insurance !== 'pension' && insurance !== 'health') return [];
+    // A base would hide long-term care that an exempt employee is charged on the health line.
+    if (insurance === 'health' && includesLongTermCare(typed, result)) return [];
     return listAssessedBaseCauses(scenario, result, insurance, typed[getPremiumId(insurance)] ?? 0);
   }
 
@@ -80,6 +90,22 @@ export function findPayslipCauses(
   recordFirstMatch('incomeTax', taxCandidates);
   recordFirstMatch('localIncomeTax', taxCandidates);
   return causes;
+}
+
+/** Returns false when the source deduction of `id` is typed and differs from `causeResult`'s. */
+function matchesSourceDeduction(
+  id: DeductionId,
+  typed: PayslipDeductions,
+  causeResult: NetPayResult,
+): boolean {
+  const sourceId = SOURCE_DEDUCTION_IDS[id];
+  return !sourceId || typed[sourceId] === undefined || typed[sourceId] === causeResult[sourceId];
+}
+
+/** Like `hasCombinedHealthLine`, but ignores an exemption from long-term care. */
+function includesLongTermCare(typed: PayslipDeductions, result: NetPayResult): boolean {
+  const { amount } = calculateLongTermCare(result.healthPremium, result.details.rates);
+  return hasCombinedHealthLine(typed, { ...result, longTermCarePremium: amount });
 }
 
 function matchesArithmetic(

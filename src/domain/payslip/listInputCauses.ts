@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { MONTHS_PER_YEAR } from '../calendarDate';
 import { MAX_AMOUNT } from '../limits';
 import type { NetPayResult } from '../netPay/calculateNetPay';

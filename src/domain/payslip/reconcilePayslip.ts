@@ -1,5 +1,5 @@
 import type { NetPayResult } from '../netPay/calculateNetPay';
-import { sumDeductions } from '../netPay/deductions';
+import { DEDUCTION_IDS } from '../netPay/deductions';
 import { hasCombinedHealthLine, type PayslipDeductions } from './payslip';
 
 export type PayslipTotals = Readonly<{
@@ -23,8 +23,11 @@ export function reconcilePayslip(
   const longTermCarePremium = hasCombinedHealthLine(deductions, result)
     ? 0
     : result.longTermCarePremium;
-  const totalDeduction =
-    sumDeductions({ ...result, longTermCarePremium, ...deductions }) + otherDeductions;
+  const calculated = { ...result, longTermCarePremium };
+  const totalDeduction = DEDUCTION_IDS.reduce(
+    (total, id) => total + (deductions[id] ?? calculated[id]),
+    otherDeductions,
+  );
   const expectedPaidAmount = result.monthlyGross - totalDeduction;
   return { totalDeduction, expectedPaidAmount, unexplainedAmount: expectedPaidAmount - paidAmount };
 }
