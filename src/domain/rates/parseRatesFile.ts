@@ -9,5 +9,6 @@ export function parseRatesFile(text: string): RateSet {
   if (byteLength > MAX_RATES_FILE_BYTES) {
     throw new RangeError(`file size is ${byteLength} bytes, limit is ${MAX_RATES_FILE_BYTES}`);
   }
-  return parseRateSet(JSON.parse(text));
+  // JSON.parse rejects the byte order mark that some editors write.
+  return parseRateSet(JSON.parse(text.replace(/^\uFEFF/, '')));
 }

@@ -1,6 +1,5 @@
 import isValidVersion from 'semver/functions/valid';
 import { z } from 'zod';
-
 import { MONTHS_PER_YEAR } from '../calendarDate';
 import { amountSchema } from '../limits';
 import type { ScheduleStep } from '../schedule';
