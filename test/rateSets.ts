@@ -1,5 +1,4 @@
 import { parseRateSet } from '@/domain/rates/parseRateSet';
-
 import rates2026 from '../rates/2026.json';
 import rates2027 from '../rates/2027.json';
 

@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import { z } from 'zod';
-
 import { amountSchema, weeklyHoursSchema } from './limits';
 import { applyRounding, roundUpToHundredth, type RoundedAmount } from './rounding';
 import {

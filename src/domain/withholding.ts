@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import type { RateSet } from './rates/rateSet';
 import { applyRounding, truncateToTenWon, type RoundedAmount } from './rounding';
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { MAX_WEEKLY_HOURS, weeklyHoursSchema } from '../limits';
 
 export const MAX_HOURLY_RATE = 10_000_000;

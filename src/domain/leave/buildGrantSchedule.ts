@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import {
   countDaysUntil,
   DAYS_PER_YEAR,

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { countDaysUntil, getYear, type CalendarDate } from '../calendarDate';
 import {
   calculateOrdinaryDailyWage,

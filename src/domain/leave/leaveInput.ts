@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { Employment } from '../employment';
 
 const leaveBasisSchema = z.enum(['hireDate', 'fiscalYear']);

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import type { RateSet } from '../rates/rateSet';
 import { applyRounding, truncateToTenWon } from '../rounding';
 import { roundWithheldTax, type RatedAmount, type WithheldTax } from '../withholding';

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { MONTHS_PER_YEAR } from '../calendarDate';
 import { applyRounding, truncateToWon, type RoundedAmount } from '../rounding';
 import type { NetPayInput } from './netPayInput';

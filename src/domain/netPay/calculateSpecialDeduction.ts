@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import type { ExcessRule, RateSet } from '../rates/rateSet';
 import { findStep } from '../schedule';
 

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { MONTHS_PER_YEAR } from '../calendarDate';
 import type { RateSet } from '../rates/rateSet';
 import { truncateToTenWon, truncateToThousandWon } from '../rounding';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { MONTHS_PER_YEAR } from '../calendarDate';
 import { amountSchema } from '../limits';
 

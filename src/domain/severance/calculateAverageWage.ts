@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { MONTHS_PER_YEAR } from '../calendarDate';
 import { applyRounding, roundUpToHundredth, type RoundedAmount } from '../rounding';
 import { getWageWindow, WINDOW_MONTHS, type WageWindow } from './getWageWindow';

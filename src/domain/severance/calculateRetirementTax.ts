@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { getYear, getYearlyAnniversary, MONTHS_PER_YEAR } from '../calendarDate';
 import type { Employment } from '../employment';
 import type { RateSet } from '../rates/rateSet';

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { addCalendarDays, DAYS_PER_YEAR, type CalendarDate } from '../calendarDate';
 import { calculateOrdinaryDailyWage, type OrdinaryDailyWage } from '../employment';
 import type { RateSet } from '../rates/rateSet';

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
-
 import { countDaysInclusive, toCalendarDate, type CalendarDate } from '../calendarDate';
 
 export const WINDOW_MONTHS = 3;

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { Employment } from '../employment';
 import { amountSchema } from '../limits';
 
