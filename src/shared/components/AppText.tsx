@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '../theme/tokens';
+
+type Props = TextProps &
+  Readonly<{
+    variant?: TextVariant;
+    color?: ColorName;
+    isCentered?: boolean;
+    /** Uses tabular figures on a single line. */
+    isAmount?: boolean;
+  }>;
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isAmount,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={isAmount ? 1 : undefined}
+      adjustsFontSizeToFit={isAmount}
+      {...textProps}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isAmount && styles.amount,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  centered: { textAlign: 'center' },
+  amount: { fontVariant: ['tabular-nums'] },
+});
