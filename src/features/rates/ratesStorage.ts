@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { parseRateSet } from '@/domain/rates/parseRateSet';
+import type { RateSet } from '@/domain/rates/rateSet';
+import { compactList } from '@/shared/compactList';
+import {
+  listStorageKeys,
+  readStoredValue,
+  writeStoredValue,
+  type StoredValue,
+} from '@/shared/storage/storedValues';
+
+const SETTINGS_KEY = 'settings';
+const RATE_SET_KEY_PREFIX = 'rates/';
+const SCHEMA_VERSION = 1;
+
+const settingsSchema = z.object({
+  /** Null selects the newest rate year that has begun. */
+  activeRateYear: z.number().int().nullable(),
+  lastRateCheck: z.string().datetime().nullable(),
+  lastRateEtag: z.string().nullable(),
+  /** The year of the cached set that `lastRateEtag` identifies. */
+  lastRateEtagYear: z.number().int().nullable(),
+});
+const versionSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION) });
+const storedSettingsSchema = versionSchema.extend({ settings: settingsSchema });
+const storedRateSetSchema = versionSchema.extend({ rateSet: z.unknown() });
+
+export type Settings = Readonly<z.infer<typeof settingsSchema>>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  activeRateYear: null,
+  lastRateCheck: null,
+  lastRateEtag: null,
+  lastRateEtagYear: null,
+};
+
+export function readSettings(): Promise<StoredValue<Settings>> {
+  return readStoredValue(SETTINGS_KEY, (json) => storedSettingsSchema.parse(json).settings);
+}
+
+export function writeSettings(settings: Settings): Promise<void> {
+  return writeStoredValue(SETTINGS_KEY, { schemaVersion: SCHEMA_VERSION, settings });
+}
+
+/** Returns every readable cached set. It never throws, since the bundled set can always serve. */
+export async function readCachedRateSets(): Promise<RateSet[]> {
+  const keys = await listStorageKeys(RATE_SET_KEY_PREFIX).catch(() => []);
+  const storedSets = await Promise.all(
+    keys.map((key) =>
+      readStoredValue(key, (json) => parseRateSet(storedRateSetSchema.parse(json).rateSet)),
+    ),
+  );
+  return compactList(storedSets.map(({ value }) => value));
+}
+
+export function writeCachedRateSet(rateSet: RateSet): Promise<void> {
+  return writeStoredValue(`${RATE_SET_KEY_PREFIX}${rateSet.year}`, {
+    schemaVersion: SCHEMA_VERSION,
+    rateSet,
+  });
+}
