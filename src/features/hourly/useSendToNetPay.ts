@@ -1,0 +1,26 @@
+import type { HourlyResult } from '@/domain/hourly/calculateHourlyPay';
+import { DEFAULT_NET_PAY_VALUES, NetPayFormContext } from '@/features/netPay/netPayForm';
+import { useOpenTab } from '@/navigation/useOpenTab';
+import { toAmountText } from '@/shared/form/amountText';
+import { useRequiredContext } from '@/shared/state/createStoreContext';
+
+type HourlyPay = Pick<HourlyResult, 'monthlyPay' | 'isUnderInsuredHours'>;
+
+/** Returns a function that opens Net Pay on a monthly pay, keeping only that form's family counts. */
+export function useSendToNetPay(): (pay: HourlyPay) => void {
+  const netPayForm = useRequiredContext(NetPayFormContext);
+  const openTab = useOpenTab();
+
+  return ({ monthlyPay, isUnderInsuredHours }) => {
+    const { values, setValues } = netPayForm.getState();
+    setValues({
+      ...DEFAULT_NET_PAY_VALUES,
+      dependents: values.dependents,
+      children: values.children,
+      gross: toAmountText(monthlyPay),
+      exemptInsurances: isUnderInsuredHours ? ['pension', 'health'] : [],
+      isShortHoursExemption: isUnderInsuredHours,
+    });
+    openTab('NetPay');
+  };
+}
