@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Notice } from '@/shared/components/Notice';
+import { useSavedList } from '../savedListStore';
+
+export function UnreadableNotice(): ReactElement | null {
+  const unreadableCount = useSavedList((state) => state.unreadableCount);
+  const loadRecords = useSavedList((state) => state.loadRecords);
+  if (unreadableCount === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={`계산 ${unreadableCount}개를 열 수 없어요. 지우지 않았으니 앱을 업데이트하면 열릴 수 있어요.`}
+      action={{ label: '다시 시도', onPress: loadRecords }}
+    />
+  );
+}
