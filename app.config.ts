@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
+const APP_NAME = '또박급여';
 const APPLICATION_ID = 'kr.ttobak.salary';
 const BRAND_COLOR = '#0A6A42';
 
@@ -19,17 +20,18 @@ function readRatesUrl(): string | undefined {
 
 export default function createAppConfig(): ExpoConfig {
   return {
-    name: '또박급여',
+    name: APP_NAME,
     slug: 'ttobak-salary',
     version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: '#0B7A4B',
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleDevelopmentRegion: 'ko' },
+      infoPlist: { CFBundleDevelopmentRegion: 'ko', CFBundleName: APP_NAME },
     },
     android: {
       package: APPLICATION_ID,
@@ -47,6 +49,9 @@ export default function createAppConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      // The iOS 27 SDK requires the scene lifecycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      ['./plugins/withAndroidAccentColor', { darkColor: '#52CF94' }],
       ['expo-localization', { supportedLocales: ['ko'] }],
       [
         'expo-splash-screen',

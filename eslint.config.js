@@ -67,7 +67,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
-    ignores: ['**/__tests__/**', 'test/**', 'e2e/**'],
+    ignores: ['**/__tests__/**', 'test/**', 'e2e/**', '**/*.spec.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',

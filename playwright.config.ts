@@ -20,6 +20,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'bench', testDir: 'bench', timeout: 300_000 },
   ],
   webServer: {
     command: `serve build/preview --listen tcp://${PREVIEW_ADDRESS} --no-clipboard --no-request-logging`,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 const FRAME_MS = 17;
 
@@ -28,7 +28,7 @@ export async function openTab(title: string) {
 }
 
 export async function selectOption(name: Name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
+  fireEvent.press(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'radio', { name }));
   await flushUpdates();
 }
 

@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { calculateNetPay } from '@/domain/netPay/calculateNetPay';
 import { DEDUCTION_IDS, type Deductions } from '@/domain/netPay/deductions';
 import type { PayslipDeductions, Scenario } from '@/domain/payslip/payslip';
@@ -49,6 +49,7 @@ export function PayslipScreen({ navigation, route }: StackScreenProps<'Payslip'>
   }
 
   function applyScenario(scenario: Scenario): void {
+    Keyboard.dismiss();
     replaceSnapshot(buildNetPaySnapshot(scenario.input, scenario.rateSet));
     showToast('바꾼 조건으로 다시 계산했어요');
   }

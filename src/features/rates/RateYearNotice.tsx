@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { getYear } from '@/domain/calendarDate';
 import { Notice } from '@/shared/components/Notice';
 import { useShowToast } from '@/shared/components/Toast';
@@ -20,6 +21,7 @@ export const RateYearNotice = memo(function RateYearNotice(): ReactElement | nul
   const showToast = useShowToast();
 
   async function checkAndReport(): Promise<void> {
+    Keyboard.dismiss();
     const outcome = await checkRates();
     if (outcome !== 'updated') showToast(CHECK_OUTCOME_MESSAGES[outcome]);
   }

@@ -21,7 +21,7 @@ import {
   buildSeveranceLines,
   MISSING_ORDINARY_WAGE,
 } from './lines/buildSeveranceLines';
-import { buildSeveranceNotes, LEAVE_NOTES } from './lines/notes';
+import { buildSeveranceNotes, buildSmallWorkplaceNote, LEAVE_NOTES } from './lines/notes';
 
 type SectionResult = Readonly<{
   title: string;
@@ -88,7 +88,10 @@ function buildSeveranceSection(
       ]),
     },
     lines: buildSeveranceLines(input, result, rateSet),
-    notes: buildSeveranceNotes(result, rateSet),
+    notes: compactList([
+      ...buildSeveranceNotes(result, rateSet),
+      buildSmallWorkplaceNote(employment),
+    ]),
   };
 }
 

@@ -20,7 +20,9 @@ export function AppText({
   style,
   ...textProps
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  // iOS shrinks auto-fitted text to 4 points when rounding leaves its frame under one line high.
+  const minHeight = typography[variant].lineHeight * fontScale + 1;
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
@@ -32,7 +34,7 @@ export function AppText({
         styles[variant],
         { color: colors[color] },
         isCentered && styles.centered,
-        isAmount && styles.amount,
+        isAmount && [styles.amount, { minHeight }],
         style,
       ]}
     />

@@ -8,11 +8,14 @@ import { ANIMATION_DURATION_MS, radius, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 
 const SLIDE_DISTANCE = 80;
+/** Android reports a dialog as shown just before its window can open the keyboard. */
+const FOCUS_DELAY_MS = 100;
 
 type Props = Readonly<{
   title: string;
   /** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  /** Called once a field in the sheet can take focus. */
   onShow?: () => void;
   /** Blocks closing, so that a pending write can still report its failure here. */
   isBusy?: boolean;
@@ -56,7 +59,7 @@ export function BottomSheet({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={requestClose}
-      onShow={onShow}
+      onShow={onShow && (() => setTimeout(onShow, FOCUS_DELAY_MS))}
     >
       <Pressable
         role="button"

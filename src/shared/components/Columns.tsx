@@ -7,11 +7,11 @@ type Props = Readonly<{ minColumnWidth: number; gap?: number; children: ReactNod
 
 /** Equal columns that stack when one would be narrower than `minColumnWidth` at the text size. */
 export function Columns({ minColumnWidth, gap = spacing.sm, children }: Props): ReactElement {
-  const flexBasis = minColumnWidth * useTheme().fontScale;
+  const width = minColumnWidth * useTheme().fontScale;
   return (
     <View style={[styles.row, { gap }]}>
       {Children.map(children, (child) => (
-        <View style={[styles.column, { flexBasis }]}>{child}</View>
+        <View style={[styles.column, { width }]}>{child}</View>
       ))}
     </View>
   );
@@ -19,5 +19,5 @@ export function Columns({ minColumnWidth, gap = spacing.sm, children }: Props): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { flexGrow: 1, flexShrink: 1 },
+  column: { flexGrow: 1, maxWidth: '100%' },
 });

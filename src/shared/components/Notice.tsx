@@ -26,7 +26,7 @@ export function Notice({ message, tone = 'info', action }: NoticeProps): ReactEl
   const { foreground, background } = tones[tone];
   return (
     <WrappingRow style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+      <View style={[styles.content, { width: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={NOTICE_ICONS[tone]} color={foreground} />
         <AppText variant="detail" color={foreground} style={styles.message}>
           {message}
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   notice: { justifyContent: 'flex-end', paddingHorizontal: 14, borderRadius: radius.button },
   content: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

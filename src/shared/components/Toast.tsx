@@ -51,7 +51,7 @@ export function useShowToast(): (message: string, action?: ToastAction) => void 
 function ToastView({ message, action, onHide }: ToastViewProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.toast, !action && styles.noninteractive]}>
+    <View style={styles.toast}>
       <AppText variant="detail" color="onToast" style={styles.message}>
         {message}
       </AppText>
@@ -81,6 +81,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.button,
     backgroundColor: colors.toast,
   },
-  noninteractive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.lg },
 }));

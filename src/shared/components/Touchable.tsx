@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -16,10 +17,25 @@ export function Touchable({ style, ...pressableProps }: Props): ReactElement {
   return (
     <Pressable
       role="button"
-      {...pressableProps}
+      {...(Platform.OS === 'ios' ? localizeVoiceOverState(pressableProps) : pressableProps)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
+}
+
+/** React Native has VoiceOver speak the radio, checked and expanded states in English only. */
+function localizeVoiceOverState({
+  role = 'button',
+  'aria-checked': isChecked,
+  'aria-expanded': isExpanded,
+  ...otherProps
+}: PressableProps): PressableProps {
+  return {
+    ...otherProps,
+    role: role === 'radio' ? 'button' : role,
+    'aria-selected': isChecked === true,
+    ...(isExpanded !== undefined && { 'aria-valuetext': isExpanded ? '펼쳐짐' : '접힘' }),
+  };
 }
 
 const styles = StyleSheet.create({

@@ -39,10 +39,12 @@ export function parseAmountText(text: string): number | AmountTextError {
 }
 
 /**
- * Groups the digits of a field that is being edited, and leaves any other text as typed. Leading
- * zeros stay, so that replacing the first digit of 3,000,000 keeps the rest.
+ * Groups the digits of a field that is being edited, and leaves any other text as typed. An edit
+ * inside grouped digits also stays as typed, since moving the commas would misplace the caret.
  */
-export function groupAmountText(text: string): string {
+export function groupAmountText(text: string, previousText: string): string {
+  const isEditAtEnd = text.startsWith(previousText) || previousText.startsWith(text);
+  if (!isEditAtEnd && /^\d*,[\d,]*$/.test(text)) return text;
   const normalizedText = normalizeAmountText(text);
   return /^\d+$/.test(normalizedText) ? groupDigits(normalizedText) : text;
 }

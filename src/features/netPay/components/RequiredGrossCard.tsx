@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import type { NetPayConditions } from '@/domain/netPay/netPayInput';
 import type { RateSet } from '@/domain/rates/rateSet';
 import { Card } from '@/shared/components/Card';
@@ -11,10 +12,10 @@ type Props = Readonly<{ conditions: NetPayConditions | null; rateSet: RateSet }>
 export function RequiredGrossCard({ conditions, rateSet }: Props): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const showToast = useShowToast();
-  const hasValidConditions = conditions !== null;
 
   function openSheet(): void {
-    if (hasValidConditions) setIsSheetOpen(true);
+    Keyboard.dismiss();
+    if (conditions) setIsSheetOpen(true);
     else showToast('먼저 위에 입력한 조건을 확인해 주세요');
   }
 

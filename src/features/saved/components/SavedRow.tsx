@@ -10,11 +10,12 @@ import { WrappingRow } from '@/shared/components/WrappingRow';
 import { formatTimestampDate } from '@/shared/format/dateFormat';
 import { CALCULATORS } from '@/shared/snapshot/calculators';
 import { formatQuantity } from '@/shared/snapshot/lines';
-import { createThemedStyles } from '@/shared/theme/theme';
+import { createThemedStyles, useTheme } from '@/shared/theme/theme';
 import { radius, spacing } from '@/shared/theme/tokens';
 import type { SavedCalc } from '../savedCalc';
 
 const DELETE_ACTION_WIDTH = 88;
+const MIN_NAME_WIDTH = 140;
 const MAX_TAP_DISTANCE = 10;
 const ACCESSIBILITY_ACTIONS = [
   { name: 'activate', label: '열기' },
@@ -38,6 +39,7 @@ export const SavedRow = memo(function SavedRow({
   onDelete,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useTheme();
   const navigation = useNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isPressed, setIsPressed] = useState(false);
@@ -97,7 +99,7 @@ export const SavedRow = memo(function SavedRow({
         >
           <IconTile icon={icon} tone={tone} />
           <WrappingRow isJustified style={styles.content}>
-            <View style={styles.description}>
+            <View style={[styles.description, { width: MIN_NAME_WIDTH * fontScale }]}>
               <AppText variant="label" numberOfLines={2}>
                 {record.name}
               </AppText>
@@ -128,7 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.track },
   content: { flex: 1 },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  description: { flexGrow: 1, maxWidth: '100%' },
   deleteAction: {
     width: DELETE_ACTION_WIDTH,
     alignItems: 'center',

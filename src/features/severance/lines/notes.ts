@@ -1,3 +1,4 @@
+import type { Employment } from '@/domain/employment';
 import type { RateSet } from '@/domain/rates/rateSet';
 import {
   PAYMENT_DEADLINE_DAYS,
@@ -37,6 +38,22 @@ export function buildSeveranceNotes(
       legalReference: '근로자퇴직급여 보장법 제20조',
     },
   ].map(buildNoteLine);
+}
+
+/** Workplaces under five employees accrue severance in full only from this date. */
+const SMALL_WORKPLACE_FULL_ACCRUAL_FROM = '2013-01-01';
+
+export function buildSmallWorkplaceNote({ start }: Employment): LineDraft | null {
+  if (start >= SMALL_WORKPLACE_FULL_ACCRUAL_FROM) return null;
+  return buildNoteLine({
+    id: 'smallWorkplaceNote',
+    label: '5인 미만 사업장이면 더 적을 수 있어요',
+    formula: '2010년 11월까지는 없고, 2012년까지는 절반이에요',
+    explanations: [
+      '직원이 5명보다 적은 곳은 2013년부터 퇴직금이 모두 쌓여요. 이 계산은 5인 이상 기준이에요.',
+    ],
+    legalReference: '근로자퇴직급여 보장법 부칙',
+  });
 }
 
 export const LEAVE_NOTES: readonly LineDraft[] = [

@@ -39,7 +39,7 @@ export const DateField = memo(function DateField({
       <StackedField label={label} error={error}>
         <InputBox
           aria-label={label}
-          placeholder="예: 20210302"
+          placeholder="숫자 8자리"
           keyboardType="number-pad"
           selectTextOnFocus
           value={value}

@@ -21,11 +21,11 @@ export function InlineField({
   children,
   ...labelProps
 }: LayoutProps & RowLabelProps): ReactElement {
-  const flexBasis = MIN_LABEL_WIDTH * useTheme().fontScale;
+  const width = MIN_LABEL_WIDTH * useTheme().fontScale;
   return (
     <View style={styles.field}>
       <WrappingRow style={styles.row}>
-        <View style={[styles.label, { flexBasis }]}>
+        <View style={[styles.label, { width }]}>
           <RowLabel {...labelProps} />
         </View>
         {children}
@@ -67,5 +67,5 @@ export function StackedField({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { justifyContent: 'flex-end', rowGap: 6 },
-  label: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
+  label: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%' },
 });

@@ -29,7 +29,6 @@ export function InputBox({
     <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid, boxStyle]}>
       <AppTextInput
         {...inputProps}
-        variant={inputProps.value ? 'label' : 'body'}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

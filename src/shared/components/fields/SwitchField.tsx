@@ -20,7 +20,7 @@ export const SwitchField = memo(function SwitchField({
   return (
     <View style={styles.row}>
       <Pressable
-        accessible={false}
+        aria-hidden
         tabIndex={-1}
         disabled={isDisabled}
         onPress={() => onChange(!value)}
@@ -30,7 +30,7 @@ export const SwitchField = memo(function SwitchField({
       </Pressable>
       <View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           accessibilityHint={caption}
           value={value}
           onValueChange={onChange}

@@ -14,7 +14,7 @@ export function getAmountInputProps({
     value,
     placeholder: '0',
     keyboardType: 'number-pad',
-    onChangeText: (text) => onChange(groupAmountText(text)),
+    onChangeText: (text) => onChange(groupAmountText(text, value)),
     onFocus,
     onBlur: () => {
       const canonicalText = canonicalizeAmountText(value);

@@ -26,6 +26,7 @@ export function PageScrollView({
   return (
     <KeyboardAwareScrollView
       bottomOffset={stickyFooterHeight + FOCUSED_FIELD_MARGIN}
+      disableScrollOnKeyboardHide
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
