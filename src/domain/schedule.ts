@@ -30,8 +30,11 @@ export function findStep<Step extends ScheduleStep>(
 /** Sums each step's rate over the part of `value` that lies in that step. */
 export function applyMarginalRates(steps: readonly MarginalStep[], value: number): MarginalAmount {
   const { step, lowerBound } = findStep(steps, value);
-  const baseAmount = lowerBound === 0 ? 0 : applyMarginalRates(steps, lowerBound).amount;
-  return addMarginalPart(baseAmount, lowerBound, step.rate, value);
+  const baseAmount = steps.slice(0, steps.indexOf(step)).reduce((total, { upTo, rate }, index) => {
+    const stepWidth = (upTo ?? 0) - (steps[index - 1]?.upTo ?? 0);
+    return total.plus(Big(stepWidth).times(rate));
+  }, Big(0));
+  return addMarginalPart(baseAmount.toNumber(), lowerBound, step.rate, value);
 }
 
 export function applyTaxBrackets(

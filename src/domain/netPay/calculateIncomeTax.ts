@@ -38,7 +38,7 @@ function calculateTableIncomeTax(
   const tableTax = calculateTableTax(taxablePay, input.dependents, rates);
   const childCredit = getChildCredit(input.children, rates);
   const taxAfterChildCredit = Math.max(0, tableTax.amount - childCredit);
-  const tax = Big(taxAfterChildCredit).times(withholdingPercent).div(100);
+  const tax = Big(taxAfterChildCredit).times(withholdingPercent).times('0.01');
   return {
     method: 'table',
     tableTax,

@@ -15,6 +15,8 @@ export function getAnnualDivisor({ mode, includesSeverance }: SalaryTerms): numb
 export function calculateMonthlyGross(
   input: SalaryTerms & Pick<NetPayInput, 'gross' | 'period'>,
 ): MonthlyGross {
-  const divisor = input.period === 'annual' ? getAnnualDivisor(input) : 1;
+  if (input.period === 'monthly')
+    return { divisor: 1, unrounded: input.gross, amount: input.gross };
+  const divisor = getAnnualDivisor(input);
   return { divisor, ...applyRounding(Big(input.gross).div(divisor), truncateToWon) };
 }

@@ -1,6 +1,5 @@
 import { MAX_AMOUNT } from '../limits';
 import type { RateSet } from '../rates/rateSet';
-import { roundUpToMultiple } from '../rounding';
 import { getAnnualDivisor } from './calculateMonthlyGross';
 import { calculateNetPay } from './calculateNetPay';
 import type { NetPayConditions } from './netPayInput';
@@ -22,13 +21,17 @@ export function findRequiredGross(
   rateSet: RateSet,
 ): RequiredGross | null {
   const nonTaxable = conditions.mode === 'employee' ? conditions.nonTaxable : 0;
-  let gross = roundUpToMultiple(nonTaxable + 1, GROSS_INCREMENT);
+  let gross = roundUpToIncrement(Math.max(nonTaxable + 1, targetNetPay));
   while (gross <= MAX_AMOUNT) {
     const { netPay } = calculateNetPay({ ...conditions, period: 'monthly', gross }, rateSet);
     if (netPay >= targetNetPay) {
       return { monthlyGross: gross, annualGross: gross * getAnnualDivisor(conditions), netPay };
     }
-    gross += roundUpToMultiple(targetNetPay - netPay, GROSS_INCREMENT);
+    gross += roundUpToIncrement(targetNetPay - netPay);
   }
   return null;
+}
+
+function roundUpToIncrement(amount: number): number {
+  return Math.ceil(amount / GROSS_INCREMENT) * GROSS_INCREMENT;
 }

@@ -1,17 +1,16 @@
+import useLatestCallback from 'use-latest-callback';
 import type { HourlyResult } from '@/domain/hourly/calculateHourlyPay';
 import { DEFAULT_NET_PAY_VALUES, NetPayFormContext } from '@/features/netPay/netPayForm';
 import { useOpenTab } from '@/navigation/useOpenTab';
 import { toAmountText } from '@/shared/form/amountText';
 import { useRequiredContext } from '@/shared/state/createStoreContext';
 
-type HourlyPay = Pick<HourlyResult, 'monthlyPay' | 'isUnderInsuredHours'>;
-
 /** Returns a function that opens Net Pay on a monthly pay, keeping only that form's family counts. */
-export function useSendToNetPay(): (pay: HourlyPay) => void {
+export function useSendToNetPay({ monthlyPay, isUnderInsuredHours }: HourlyResult): () => void {
   const netPayForm = useRequiredContext(NetPayFormContext);
   const openTab = useOpenTab();
 
-  return ({ monthlyPay, isUnderInsuredHours }) => {
+  return useLatestCallback(() => {
     const { values, setValues } = netPayForm.getState();
     setValues({
       ...DEFAULT_NET_PAY_VALUES,
@@ -22,5 +21,5 @@ export function useSendToNetPay(): (pay: HourlyPay) => void {
       isShortHoursExemption: isUnderInsuredHours,
     });
     openTab('NetPay');
-  };
+  });
 }

@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { calculateNetPay } from '@/domain/netPay/calculateNetPay';
 import { DEDUCTION_IDS, type Deductions } from '@/domain/netPay/deductions';
 import type { PayslipDeductions, Scenario } from '@/domain/payslip/payslip';
@@ -24,7 +25,15 @@ import { ReconciliationCard } from './components/ReconciliationCard';
 import { EMPTY_PAYSLIP_VALUES, parsePayslipForm, usePayslipForm } from './payslipForm';
 import { usePayslipCauses } from './usePayslipCauses';
 
-export function PayslipScreen({ navigation, route }: StackScreenProps<'Payslip'>): ReactElement {
+export function PayslipScreen(props: StackScreenProps<'Payslip'>): ReactElement {
+  return (
+    <PageScrollView hasBottomInset>
+      <PayslipCheck {...props} />
+    </PageScrollView>
+  );
+}
+
+function PayslipCheck({ navigation, route }: StackScreenProps<'Payslip'>): ReactElement {
   const { snapshot: originalSnapshot, breakdownKey } = route.params;
   const [snapshot, setSnapshot] = useState(originalSnapshot);
   const { input } = snapshot;
@@ -48,21 +57,22 @@ export function PayslipScreen({ navigation, route }: StackScreenProps<'Payslip'>
     });
   }
 
-  function applyScenario(scenario: Scenario): void {
+  const clearForm = useLatestCallback(() => form.setValues(EMPTY_PAYSLIP_VALUES));
+  const applyScenario = useLatestCallback((scenario: Scenario) => {
     Keyboard.dismiss();
     replaceSnapshot(buildNetPaySnapshot(scenario.input, scenario.rateSet));
     showToast('바꾼 조건으로 다시 계산했어요');
-  }
+  });
 
   return (
-    <PageScrollView hasBottomInset>
+    <>
       <View style={styles.text}>
         <WrappingRow isJustified style={styles.heading}>
           <AppText role="heading" variant="title">
             {describeProgress(deductions, result)}
           </AppText>
           {Object.values(form.values).some(Boolean) && (
-            <TextButton label="모두 지우기" onPress={() => form.setValues(EMPTY_PAYSLIP_VALUES)} />
+            <TextButton label="모두 지우기" onPress={clearForm} />
           )}
         </WrappingRow>
         <AppText color="textSecondary">급여명세서에 적힌 공제액을 넣어 보세요.</AppText>
@@ -107,7 +117,7 @@ export function PayslipScreen({ navigation, route }: StackScreenProps<'Payslip'>
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         금액으로 짐작한 이유예요. 정확한 내용은 회사에 물어보세요.
       </AppText>
-    </PageScrollView>
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '../theme/tokens';
@@ -12,7 +12,7 @@ type Props = TextProps &
     isAmount?: boolean;
   }>;
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   isCentered,
@@ -39,7 +39,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typography,

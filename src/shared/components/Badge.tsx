@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, tones, type Tone } from '../theme/tokens';
@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 
 export type BadgeProps = Readonly<{ label: string; tone: Tone }>;
 
-export function Badge({ label, tone }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors[tones[tone].background] }]}>
@@ -15,7 +15,7 @@ export function Badge({ label, tone }: BadgeProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: radius.badge },

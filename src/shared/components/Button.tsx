@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, sizes, spacing, type ColorName } from '../theme/tokens';
@@ -23,7 +23,7 @@ type Props = Readonly<{
   style?: StyleProp<ViewStyle>;
 }>;
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -49,7 +49,7 @@ export function Button({
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

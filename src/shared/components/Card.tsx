@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
@@ -20,9 +20,9 @@ export function InsetPanel({ children, style }: Props): ReactElement {
   return <View style={[useStyles().insetPanel, style]}>{children}</View>;
 }
 
-export function Divider(): ReactElement {
+export const Divider = memo(function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, spacing, type ColorName } from '../theme/tokens';
@@ -24,7 +24,7 @@ type Props = Readonly<{
   isSelected?: boolean;
 }>;
 
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   onPress,
   variant = 'accent',
@@ -51,7 +51,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

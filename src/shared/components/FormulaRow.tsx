@@ -1,31 +1,33 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Collapsible } from './Collapsible';
-import { FormulaPanel, type FormulaDetails } from './FormulaPanel';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type Props = Readonly<{ accessibilityLabel: string; details: FormulaDetails; children: ReactNode }>;
+type Props = Readonly<{
+  accessibilityLabel: string;
+  /** Mounted only while the row is expanded. */
+  panel: ReactNode;
+  children: ReactNode;
+}>;
 
-/** A row that expands to its formula. `children` is the row's always visible content. */
-export function FormulaRow({ accessibilityLabel, details, children }: Props): ReactElement {
+/** A row that expands to its formula. `children` is the visible content, and must fill the row. */
+export function FormulaRow({ accessibilityLabel, panel, children }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <View>
+    <>
       <Touchable
         aria-label={accessibilityLabel}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <View style={styles.content}>{children}</View>
+        {children}
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
       </Touchable>
-      <Collapsible isExpanded={isExpanded}>
-        <FormulaPanel details={details} />
-      </Collapsible>
-    </View>
+      <Collapsible isExpanded={isExpanded}>{panel}</Collapsible>
+    </>
   );
 }
 
@@ -36,5 +38,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 10,
   },
-  content: { flex: 1 },
 });

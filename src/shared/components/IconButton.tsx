@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,7 @@ type Props = Readonly<{
   isDisabled?: boolean;
 }>;
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -31,6 +31,6 @@ export function IconButton({
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' }, disabled: { opacity: 0.3 } });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, type ColorName } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -13,7 +13,7 @@ type Props = Readonly<{
   leading?: ReactNode;
 }>;
 
-export function LinkRow({
+export const LinkRow = memo(function LinkRow({
   label,
   onPress,
   caption,
@@ -27,7 +27,7 @@ export function LinkRow({
       <Icon name="chevron-forward" color={color === 'text' ? 'textSecondary' : color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, spacing, tones } from '../theme/tokens';
@@ -21,7 +21,11 @@ export type NoticeProps = Readonly<{
   action?: Readonly<{ label: string; onPress: () => void; isDisabled?: boolean }>;
 }>;
 
-export function Notice({ message, tone = 'info', action }: NoticeProps): ReactElement {
+export const Notice = memo(function Notice({
+  message,
+  tone = 'info',
+  action,
+}: NoticeProps): ReactElement {
   const { colors, fontScale } = useTheme();
   const { foreground, background } = tones[tone];
   return (
@@ -35,7 +39,7 @@ export function Notice({ message, tone = 'info', action }: NoticeProps): ReactEl
       {action && <TextButton {...action} color={foreground} />}
     </WrappingRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notice: { justifyContent: 'flex-end', paddingHorizontal: 14, borderRadius: radius.button },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Button } from './Button';
@@ -13,7 +13,7 @@ type Props = Readonly<{
   isBusy?: boolean;
 }>;
 
-export function SheetActions({
+export const SheetActions = memo(function SheetActions({
   confirmLabel,
   onConfirm,
   onCancel,
@@ -40,7 +40,7 @@ export function SheetActions({
       />
     </WrappingRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { rowGap: spacing.sm },

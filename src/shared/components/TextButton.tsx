@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -10,7 +10,7 @@ type Props = Readonly<{
   isDisabled?: boolean;
 }>;
 
-export function TextButton({
+export const TextButton = memo(function TextButton({
   label,
   onPress,
   color = 'primary',
@@ -23,4 +23,4 @@ export function TextButton({
       </AppText>
     </Touchable>
   );
-}
+});

@@ -1,9 +1,10 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PeriodControl } from '@/features/netPay/PeriodControl';
 import { compactList } from '@/shared/compactList';
 import { AppText } from '@/shared/components/AppText';
 import { Card, Divider } from '@/shared/components/Card';
+import { FormulaPanel } from '@/shared/components/FormulaPanel';
 import { FormulaRow } from '@/shared/components/FormulaRow';
 import { ValueRow } from '@/shared/components/ValueRow';
 import { WrappingRow } from '@/shared/components/WrappingRow';
@@ -44,17 +45,22 @@ function LineRow({ line }: Readonly<{ line: BreakdownLine }>): ReactElement {
   return (
     <FormulaRow
       accessibilityLabel={compactList([line.label, line.badge?.label, amountText]).join(', ')}
-      details={line}
+      panel={<FormulaPanel details={line} />}
     >
-      <ValueRow
-        label={line.label}
-        labelColor="text"
-        badge={line.badge}
-        value={amountText}
-        isResult={line.kind === 'result'}
-      />
+      <View style={styles.line}>
+        <ValueRow
+          label={line.label}
+          labelColor="text"
+          badge={line.badge}
+          value={amountText}
+          isResult={line.kind === 'result'}
+        />
+      </View>
     </FormulaRow>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.sm, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  line: { flex: 1 },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { RateSet } from '@/domain/rates/rateSet';
 import { Card } from '@/shared/components/Card';
 import { Chip } from '@/shared/components/Chip';
@@ -20,7 +21,9 @@ export const HourlyRateCard = memo(function HourlyRateCard({
   isFocused,
   ...binding
 }: Props): ReactElement {
-  const { onChange } = binding;
+  const fillMinimumWage = useLatestCallback(() =>
+    binding.onChange(toAmountText(rateSet.minWageHourly)),
+  );
   const isComplete = rate !== undefined && (!isFocused || rate >= MIN_COMPLETE_RATE);
   return (
     <Card>
@@ -30,12 +33,7 @@ export const HourlyRateCard = memo(function HourlyRateCard({
           rate === undefined ? '한 시간에 받는 돈 (세전)' : `한 시간에 ${formatKoreanWon(rate)}`
         }
         warning={isComplete ? describeMinimumWageShortfall(rate, rateSet) : undefined}
-        trailing={
-          <Chip
-            label="최저시급 넣기"
-            onPress={() => onChange(toAmountText(rateSet.minWageHourly))}
-          />
-        }
+        trailing={<Chip label="최저시급 넣기" onPress={fillMinimumWage} />}
         {...binding}
       />
     </Card>

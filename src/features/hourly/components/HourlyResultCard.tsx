@@ -25,7 +25,7 @@ type Props = Readonly<{
 }>;
 
 export function HourlyResultCard({ input, result, rateSet, workplaceSize }: Props): ReactElement {
-  const sendToNetPay = useSendToNetPay();
+  const sendToNetPay = useSendToNetPay(result);
   const premiumHours = compactList([
     result.overtimeHours > 0 && `연장 ${formatHours(result.overtimeHours)}`,
     result.nightHours > 0 && `야간 ${formatHours(result.nightHours)}`,
@@ -76,7 +76,7 @@ export function HourlyResultCard({ input, result, rateSet, workplaceSize }: Prop
       )}
       <View style={styles.link}>
         <Divider />
-        <LinkRow label="실수령액으로 보내기" onPress={() => sendToNetPay(result)} />
+        <LinkRow label="실수령액으로 보내기" onPress={sendToNetPay} />
       </View>
     </Card>
   );

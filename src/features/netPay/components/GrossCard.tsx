@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { calculateMonthlyGross } from '@/domain/netPay/calculateMonthlyGross';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -8,7 +9,7 @@ import { LargeAmountField } from '@/shared/components/fields/LargeAmountField';
 import { SegmentedControl } from '@/shared/components/fields/SegmentedControl';
 import { WrappingRow } from '@/shared/components/WrappingRow';
 import { toAmountText } from '@/shared/form/amountText';
-import type { BoundForm } from '@/shared/form/bindForm';
+import type { BoundForm, ChoiceBinding } from '@/shared/form/bindForm';
 import { formatKoreanNumber, formatKoreanWon } from '@/shared/format/numberFormat';
 import { spacing } from '@/shared/theme/tokens';
 import type { NetPayFormValues } from '../netPayForm';
@@ -26,22 +27,11 @@ type Props = Readonly<{ form: BoundForm<NetPayFormValues>; gross: number | undef
 export function GrossCard({ form, gross }: Props): ReactElement {
   const { values } = form;
   const setGross = (amount: number): void => form.setValues({ gross: toAmountText(amount) });
-  const periodOptions = PERIODS.map((period) => ({
-    value: period,
-    label: getPeriodLabel({ mode: values.mode, period }),
-  }));
+  const addToGross = useLatestCallback((increment: number) => setGross((gross ?? 0) + increment));
 
   return (
     <Card style={styles.card}>
-      <WrappingRow isJustified>
-        <AppText variant="label">세전 금액</AppText>
-        <SegmentedControl
-          label="금액의 기간"
-          options={periodOptions}
-          isCompact
-          {...form.bindChoice('period')}
-        />
-      </WrappingRow>
+      <PeriodRow mode={values.mode} {...form.bindChoice('period')} />
       <LargeAmountField
         label="세전 금액"
         readback={describeGross(values, gross)}
@@ -51,20 +41,45 @@ export function GrossCard({ form, gross }: Props): ReactElement {
         {gross !== undefined && isLikelyInTenThousands(gross) ? (
           <UnitSuggestionChip amount={gross} onAccept={setGross} />
         ) : (
-          INCREMENTS[values.period].map((increment) => (
-            <Chip
-              key={increment}
-              variant="onCard"
-              label={`+${formatKoreanNumber(increment)}`}
-              accessibilityLabel={`${formatKoreanWon(increment)} 더하기`}
-              onPress={() => setGross((gross ?? 0) + increment)}
-            />
-          ))
+          <IncrementChips period={values.period} onAdd={addToGross} />
         )}
       </WrappingRow>
     </Card>
   );
 }
+
+type PeriodRowProps = Pick<NetPayFormValues, 'mode'> & ChoiceBinding<NetPayFormValues['period']>;
+
+const PeriodRow = memo(function PeriodRow({ mode, ...binding }: PeriodRowProps): ReactElement {
+  const options = PERIODS.map((period) => ({
+    value: period,
+    label: getPeriodLabel({ mode, period }),
+  }));
+  return (
+    <WrappingRow isJustified>
+      <AppText variant="label">세전 금액</AppText>
+      <SegmentedControl label="금액의 기간" options={options} isCompact {...binding} />
+    </WrappingRow>
+  );
+});
+
+type IncrementChipsProps = Pick<NetPayFormValues, 'period'> &
+  Readonly<{ onAdd: (increment: number) => void }>;
+
+const IncrementChips = memo(function IncrementChips({
+  period,
+  onAdd,
+}: IncrementChipsProps): ReactElement[] {
+  return INCREMENTS[period].map((increment) => (
+    <Chip
+      key={increment}
+      variant="onCard"
+      label={`+${formatKoreanNumber(increment)}`}
+      accessibilityLabel={`${formatKoreanWon(increment)} 더하기`}
+      onPress={() => onAdd(increment)}
+    />
+  ));
+});
 
 function describeGross(values: NetPayFormValues, gross: number | undefined): string {
   if (gross === undefined) {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { NetPayConditions } from '@/domain/netPay/netPayInput';
 import type { RateSet } from '@/domain/rates/rateSet';
 import { Card } from '@/shared/components/Card';
@@ -13,11 +14,11 @@ export function RequiredGrossCard({ conditions, rateSet }: Props): ReactElement 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const showToast = useShowToast();
 
-  function openSheet(): void {
+  const openSheet = useLatestCallback(() => {
     Keyboard.dismiss();
     if (conditions) setIsSheetOpen(true);
     else showToast('먼저 위에 입력한 조건을 확인해 주세요');
-  }
+  });
 
   return (
     <Card isList>

@@ -1,5 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { MAX_AMOUNT } from '@/domain/limits';
 import { findRequiredGross, GROSS_INCREMENT } from '@/domain/netPay/findRequiredGross';
@@ -25,8 +26,25 @@ const EMPTY_FIGURE = '–';
 
 type Props = Readonly<{ conditions: NetPayConditions; rateSet: RateSet; onClose: () => void }>;
 
-export function RequiredGrossSheet({ conditions, rateSet, onClose }: Props): ReactElement {
+export function RequiredGrossSheet(props: Props): ReactElement {
   const inputRef = useRef<TextInput>(null);
+  return (
+    <BottomSheet
+      title="한 달에 얼마를 받고 싶나요?"
+      onClose={props.onClose}
+      onShow={() => inputRef.current?.focus()}
+    >
+      <RequiredGrossForm {...props} inputRef={inputRef} />
+    </BottomSheet>
+  );
+}
+
+function RequiredGrossForm({
+  conditions,
+  rateSet,
+  onClose,
+  inputRef,
+}: Props & Readonly<{ inputRef: RefObject<TextInput | null> }>): ReactElement {
   const period = useNetPayForm(({ values }) => values.period);
   const setNetPayValues = useNetPayForm(({ setValues }) => setValues);
   const [formStore] = useState(() => createFormStore({ targetNetPay: '' }));
@@ -46,7 +64,7 @@ export function RequiredGrossSheet({ conditions, rateSet, onClose }: Props): Rea
   }
   const targetField = bindForm(formState, reader.errors).bindText('targetNetPay');
 
-  function fillForm(): void {
+  const fillForm = useLatestCallback(() => {
     if (!result) return;
     const staysAnnual = period === 'annual' && result.annualGross <= MAX_AMOUNT;
     setNetPayValues(
@@ -55,14 +73,10 @@ export function RequiredGrossSheet({ conditions, rateSet, onClose }: Props): Rea
         : { period: 'monthly', gross: toAmountText(result.monthlyGross) },
     );
     onClose();
-  }
+  });
 
   return (
-    <BottomSheet
-      title="한 달에 얼마를 받고 싶나요?"
-      onClose={onClose}
-      onShow={() => inputRef.current?.focus()}
-    >
+    <>
       <LargeAmountField
         label="원하는 월 실수령액"
         readback={targetNetPay === undefined ? '원하는 월 실수령액' : formatKoreanWon(targetNetPay)}
@@ -103,6 +117,6 @@ export function RequiredGrossSheet({ conditions, rateSet, onClose }: Props): Rea
         onConfirm={fillForm}
         onCancel={onClose}
       />
-    </BottomSheet>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { DeductionId } from '@/domain/netPay/deductions';
 import type { PayslipCause, Scenario } from '@/domain/payslip/payslip';
@@ -23,7 +23,7 @@ type Props = TextFieldBinding &
   CauseProps &
   Readonly<{ calculatedAmount: number; typedAmount: number | undefined; isCauseStale: boolean }>;
 
-export function DeductionRow({
+export const DeductionRow = memo(function DeductionRow({
   id,
   calculatedAmount,
   typedAmount,
@@ -51,7 +51,7 @@ export function DeductionRow({
       {difference !== 0 && !isCauseStale && <CausePanel id={id} cause={cause} onApply={onApply} />}
     </>
   );
-}
+});
 
 function CausePanel({ id, cause, onApply }: CauseProps): ReactElement {
   const { title, advice } = describeCause(id, cause);

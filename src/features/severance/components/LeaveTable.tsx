@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Employment } from '@/domain/employment';
 import { calculateAnnualLeave } from '@/domain/leave/calculateAnnualLeave';
 import type { LeaveBasis } from '@/domain/leave/leaveInput';
@@ -8,6 +8,7 @@ import { Card } from '@/shared/components/Card';
 import { TextButton } from '@/shared/components/TextButton';
 import { WrappingRow } from '@/shared/components/WrappingRow';
 import { formatDays } from '@/shared/format/numberFormat';
+import { useTheme } from '@/shared/theme/theme';
 import { spacing } from '@/shared/theme/tokens';
 import { buildLeaveTableRows } from '../buildLeaveTableRows';
 import { LeaveGrantRow } from './LeaveGrantRow';
@@ -15,12 +16,16 @@ import { LeaveGrantRow } from './LeaveGrantRow';
 /** A longer table shows only its last rows at first, which keeps the current one on screen. */
 const MAX_UNCOLLAPSED_ROWS = 7;
 const COLLAPSED_ROW_COUNT = 4;
+/** On a narrower screen, or with larger text, the bars give their room to the text. */
+const MIN_WIDTH_FOR_BAR = 390;
 
 type Props = Employment & Readonly<{ leaveBasis: LeaveBasis }>;
 
 /** Takes only the fields that change its rows, so typing in any other field does not render it. */
 export const LeaveTable = memo(function LeaveTable(input: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const { fontScale } = useTheme();
+  const hasBar = useWindowDimensions().width >= MIN_WIDTH_FOR_BAR * fontScale;
   const result = calculateAnnualLeave(input);
   const rows = buildLeaveTableRows(result, input.leaveBasis);
   const earlierRowCount =
@@ -46,7 +51,13 @@ export const LeaveTable = memo(function LeaveTable(input: Props): ReactElement {
         />
       )}
       {visibleRows.map((row) => (
-        <LeaveGrantRow key={row.label} row={row} result={result} maxDays={maxDays} />
+        <LeaveGrantRow
+          hasBar={hasBar}
+          key={row.label}
+          row={row}
+          result={result}
+          maxDays={maxDays}
+        />
       ))}
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         출근율 80% 이상으로 계산했어요. 5인 미만 사업장에는 법정 연차가 없어요.

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -30,24 +30,12 @@ export function AdvancedOptionsCard({
 
   return (
     <Card isList>
-      <Touchable
-        aria-label="상세 조건"
-        accessibilityHint={caption}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.header}
-      >
-        <View style={styles.title}>
-          <AppText variant="label">상세 조건</AppText>
-          <AppText
-            variant={hasChanges ? 'captionStrong' : 'caption'}
-            color={hasChanges ? 'primary' : 'textSecondary'}
-          >
-            {caption}
-          </AppText>
-        </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
-      </Touchable>
+      <CardHeader
+        caption={caption}
+        hasChanges={hasChanges}
+        isExpanded={isExpanded}
+        onToggle={setIsExpanded}
+      />
       <Collapsible isExpanded={isExpanded}>
         <View style={styles.options}>
           <Divider />
@@ -57,6 +45,41 @@ export function AdvancedOptionsCard({
     </Card>
   );
 }
+
+type HeaderProps = Readonly<{
+  caption: string;
+  hasChanges: boolean;
+  isExpanded: boolean;
+  onToggle: (isExpanded: boolean) => void;
+}>;
+
+const CardHeader = memo(function CardHeader({
+  caption,
+  hasChanges,
+  isExpanded,
+  onToggle,
+}: HeaderProps): ReactElement {
+  return (
+    <Touchable
+      aria-label="상세 조건"
+      accessibilityHint={caption}
+      aria-expanded={isExpanded}
+      onPress={() => onToggle(!isExpanded)}
+      style={styles.header}
+    >
+      <View style={styles.title}>
+        <AppText variant="label">상세 조건</AppText>
+        <AppText
+          variant={hasChanges ? 'captionStrong' : 'caption'}
+          color={hasChanges ? 'primary' : 'textSecondary'}
+        >
+          {caption}
+        </AppText>
+      </View>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   header: {

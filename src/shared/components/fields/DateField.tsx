@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { TextFieldBinding } from '../../form/bindForm';
 import { dateFieldSchema } from '../../form/fieldSchemas';
@@ -29,10 +29,10 @@ export const DateField = memo(function DateField({
     onBlur();
   }
 
-  function openPicker(): void {
+  const openPicker = useCallback(() => {
     Keyboard.dismiss();
     setIsPickerOpen(true);
-  }
+  }, []);
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { TextFieldBinding } from '../../form/bindForm';
 import { createThemedStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
@@ -43,10 +44,10 @@ export function LargeAmountField({
   const hasAlert = error !== undefined || warning !== undefined;
   const readbackText = readback ?? getAmountReadback(binding);
 
-  function clearText(): void {
+  const clearText = useLatestCallback(() => {
     binding.onChange('');
     textInputRef.current?.focus();
-  }
+  });
 
   return (
     <View style={styles.field}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { CalculationSnapshot } from '../../snapshot/calculationSnapshot';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -18,11 +19,11 @@ type Props = Readonly<{
 export function ResultFooter({ label, result, hint }: Props): ReactElement {
   const navigation = useNavigation();
 
-  function openBreakdown(): void {
+  const openBreakdown = useLatestCallback(() => {
     if (!result) return;
     Keyboard.dismiss();
     navigation.navigate('Breakdown', { snapshot: result.buildSnapshot() });
-  }
+  });
 
   return (
     <>
