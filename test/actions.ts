@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { AppState, Modal } from 'react-native';
 
 const FRAME_MS = 17;
 
@@ -28,7 +28,7 @@ export async function openTab(title: string) {
 }
 
 export async function selectOption(name: Name) {
-  fireEvent.press(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'radio', { name }));
+  fireEvent.press(screen.getByLabelText(name));
   await flushUpdates();
 }
 
@@ -66,5 +66,13 @@ export async function goBack() {
     -1,
   )!;
   act(() => topScreen.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+  await flushUpdates();
+}
+
+/** Sets the clock to `now`, a local date and time, and brings the app to the foreground. */
+export async function resumeApp(now: string) {
+  jest.setSystemTime(new Date(now));
+  const subscriptions = [...jest.mocked(AppState.addEventListener).mock.calls];
+  act(() => subscriptions.forEach(([, listener]) => listener('active')));
   await flushUpdates();
 }
