@@ -36,6 +36,11 @@ function checkFile<Result>(path: string, check: (path: string) => Result): Resul
 function checkRatesFile(path: string): RateSet {
   const text = new TextDecoder().decode(readFileSync(path));
   const rateSet = parseRatesFile(text);
+  if (!rateSet.taxTableVersion.startsWith(`${rateSet.year}.`)) {
+    throw new Error(
+      `taxTableVersion ${rateSet.taxTableVersion} must start with year ${rateSet.year}`,
+    );
+  }
   // A misspelled field in a revision is valid, so only this warning reveals it. The schema's output
   // keeps the file's revision order, which rateSet does not.
   const json: unknown = JSON.parse(text);

@@ -11,6 +11,7 @@ import type { SavedStore } from '@/features/saved/savedStore';
 import {
   createDefaultSeveranceValues,
   SeveranceFormContext,
+  syncEndDateWithToday,
 } from '@/features/severance/severanceForm';
 import { createFormStore } from '@/shared/form/createFormStore';
 
@@ -35,6 +36,7 @@ export function StoreProviders({
   useEffect(() => {
     void stores.rates.getState().loadRates();
     void stores.savedList.getState().loadRecords();
+    return syncEndDateWithToday(stores.severanceForm);
   }, [stores]);
 
   return (

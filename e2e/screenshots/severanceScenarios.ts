@@ -50,6 +50,8 @@ export const severanceScenarios: Record<string, Scenario> = {
       '사용한 연차': '9.5',
       '마지막 근무일': '20261231',
     });
+    await app.getText('입사일').scrollIntoViewIfNeeded();
+    await app.page.mouse.wheel(0, -200);
     await capture('leave-table');
     await app.selectOption('회계연도 기준');
     await app.pressButton(/^1년 미만/);

@@ -44,6 +44,13 @@ describe('rates file', () => {
     expect(status).toBe(0);
   });
 
+  test('rejects a version of another year', () => {
+    expectFailure(
+      runScript(writeRates({ taxTableVersion: '2027.0.0' })),
+      'must start with year 2026',
+    );
+  });
+
   test('names the path of an out-of-range field', () => {
     const path = writeRates({ revisions: [{ fromMonth: 7, pensionRate: 4.75 }] });
 

@@ -12,7 +12,7 @@ import {
 import type { HourlyInput } from './hourlyInput';
 
 /** Under this many hours a month, a worker normally pays no pension or health premium. */
-export const INSURED_MONTHLY_HOURS = 60;
+const INSURED_MONTHLY_HOURS = 60;
 
 export type HourlyResult = Readonly<{
   effectiveHourlyRate: number;
@@ -80,6 +80,10 @@ export function calculateHourlyPay(input: HourlyInput, rateSet: RateSet): Hourly
     contractMonth: isFullTime ? calculateContractMonth(hourlyRate.amount) : null,
     details: { hourlyRate, weeklyPay, holidayAllowance, overtimeNightPremium, monthlyPay },
   };
+}
+
+export function calculatePayAfterProbation(input: HourlyInput, rateSet: RateSet): number {
+  return calculateHourlyPay({ ...input, probation: false }, rateSet).monthlyPay;
 }
 
 export function getMinimumWageShortfall(hourlyRate: number, rateSet: RateSet): number {

@@ -88,7 +88,7 @@ export function calculateAnnualLeave(input: LeaveInput): LeaveResult {
   };
 }
 
-export function calculateLeavePay(dailyWage: OrdinaryDailyWage, days: number): RoundedAmount {
+function calculateLeavePay(dailyWage: OrdinaryDailyWage, days: number): RoundedAmount {
   return applyRounding(Big(dailyWage.amount).times(days), roundHalfUpToWon);
 }
 

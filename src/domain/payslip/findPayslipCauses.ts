@@ -1,6 +1,6 @@
 import { calculateNetPay, type NetPayResult } from '../netPay/calculateNetPay';
 import { calculateLongTermCare } from '../netPay/calculatePremiums';
-import { getPremiumId, type DeductionId } from '../netPay/deductions';
+import { DEDUCTION_IDS, getPremiumId, type DeductionId } from '../netPay/deductions';
 import { INSURANCES, type Insurance } from '../netPay/netPayInput';
 import type { RateSet } from '../rates/rateSet';
 import { calculateLocalIncomeTax } from '../withholding';
@@ -47,6 +47,7 @@ export function findPayslipCauses(
     const causeResult = resultCache.get(cause.scenario) ?? calculateNetPay(input, rateSet);
     resultCache.set(cause.scenario, causeResult);
     if (causeResult[id] !== typed[id]) return false;
+    if (changesMatchingLine(typed, result, causeResult)) return false;
     // An exemption gives 0 whatever the source deduction is.
     return cause.kind === 'notEnrolled' || matchesSourceDeduction(id, typed, causeResult);
   }
@@ -90,6 +91,15 @@ export function findPayslipCauses(
   recordFirstMatch('incomeTax', taxCandidates);
   recordFirstMatch('localIncomeTax', taxCandidates);
   return causes;
+}
+
+/** A typed line that matches `result` rules out any cause that would change it. */
+function changesMatchingLine(
+  typed: PayslipDeductions,
+  result: NetPayResult,
+  causeResult: NetPayResult,
+): boolean {
+  return DEDUCTION_IDS.some((id) => typed[id] === result[id] && causeResult[id] !== result[id]);
 }
 
 /** Returns false when the source deduction of `id` is typed and differs from `causeResult`'s. */

@@ -54,7 +54,7 @@ export function listNonTaxableCauses(scenario: Scenario, result: NetPayResult): 
     .map((nonTaxable) => createCause('nonTaxable', scenario, { nonTaxable }));
 }
 
-/** Lists other withholding percentages, then family sizes from the nearest, then the flat tax. */
+/** Lists other withholding percentages, then family sizes from the nearest, then the tax methods. */
 export function listTaxOptionCauses(scenario: Scenario): InputCause[] {
   const familyCauses: InputCause[] = [];
   for (let dependents = 1; dependents <= MAX_DEPENDENTS; dependents += 1) {
@@ -73,6 +73,7 @@ export function listTaxOptionCauses(scenario: Scenario): InputCause[] {
         Math.abs(input.children - scenario.input.children),
     ),
     createCause('flatTax', scenario, { taxMethod: 'flat' }),
+    createCause('tableTax', scenario, { taxMethod: 'table' }),
   ];
 }
 

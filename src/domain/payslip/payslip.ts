@@ -17,6 +17,7 @@ export type InputCause = Readonly<{
     | 'withholdingPercent'
     | 'familySize'
     | 'flatTax'
+    | 'tableTax'
     | 'freelance'
     | 'assessedBase';
   scenario: Scenario;

@@ -1,5 +1,7 @@
 import type { NetPayResult } from '../netPay/calculateNetPay';
-import { DEDUCTION_IDS } from '../netPay/deductions';
+import { calculateLongTermCare } from '../netPay/calculatePremiums';
+import { DEDUCTION_IDS, type Deductions } from '../netPay/deductions';
+import { calculateLocalIncomeTax } from '../withholding';
 import { hasCombinedHealthLine, type PayslipDeductions } from './payslip';
 
 export type PayslipTotals = Readonly<{
@@ -20,14 +22,26 @@ export function reconcilePayslip(
   { deductions, otherDeductions, paidAmount }: PayslipTotals,
   result: NetPayResult,
 ): Reconciliation {
-  const longTermCarePremium = hasCombinedHealthLine(deductions, result)
-    ? 0
-    : result.longTermCarePremium;
-  const calculated = { ...result, longTermCarePremium };
+  const calculated = deriveEmptyLines(deductions, result);
   const totalDeduction = DEDUCTION_IDS.reduce(
     (total, id) => total + (deductions[id] ?? calculated[id]),
     otherDeductions,
   );
   const expectedPaidAmount = result.monthlyGross - totalDeduction;
   return { totalDeduction, expectedPaidAmount, unexplainedAmount: expectedPaidAmount - paidAmount };
+}
+
+/** Returns `result`'s deductions, with long-term care and local tax following their typed source. */
+function deriveEmptyLines(deductions: PayslipDeductions, result: NetPayResult): Deductions {
+  const { rates } = result.details;
+  const { healthPremium = result.healthPremium, incomeTax = result.incomeTax } = deductions;
+  const hasLongTermCareLine =
+    result.longTermCarePremium > 0 && !hasCombinedHealthLine(deductions, result);
+  return {
+    ...result,
+    longTermCarePremium: hasLongTermCareLine
+      ? calculateLongTermCare(healthPremium, rates).amount
+      : 0,
+    localIncomeTax: calculateLocalIncomeTax(incomeTax, rates).amount,
+  };
 }

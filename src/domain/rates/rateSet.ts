@@ -4,12 +4,12 @@ import { MONTHS_PER_YEAR } from '../calendarDate';
 import { amountSchema } from '../limits';
 import type { ScheduleStep } from '../schedule';
 
-const contributionRate = z.number().min(0).max(0.2);
-const taxRate = z.number().min(0).max(0.5);
-const factor = z.number().min(0).max(1);
-const positiveAmount = amountSchema.min(1);
-const step = z.object({ upTo: positiveAmount.nullable() });
-const excessRule = z.object({ above: amountSchema, rate: factor });
+const contributionRateSchema = z.number().min(0).max(0.2);
+const taxRateSchema = z.number().min(0).max(0.5);
+const factorSchema = z.number().min(0).max(1);
+const positiveAmountSchema = amountSchema.min(1);
+const boundSchema = z.object({ upTo: positiveAmountSchema.nullable() });
+const excessRuleSchema = z.object({ above: amountSchema, rate: factorSchema });
 
 function isOrderedSchedule(steps: readonly ScheduleStep[]): boolean {
   const bounds = steps.map(({ upTo }) => upTo ?? Infinity);
@@ -25,44 +25,49 @@ function createScheduleSchema<Step extends ScheduleStep>(
 
 /** The fields that a revision may replace. */
 const revisableRatesSchema = z.object({
-  pensionRate: contributionRate,
+  pensionRate: contributionRateSchema,
   pensionBaseMin: amountSchema,
-  pensionBaseMax: positiveAmount,
-  healthRate: contributionRate,
+  pensionBaseMax: positiveAmountSchema,
+  healthRate: contributionRateSchema,
   healthPremiumMin: amountSchema.multipleOf(10),
-  healthPremiumMax: positiveAmount.multipleOf(10),
-  ltcRatioOfHealth: contributionRate,
-  employmentRate: contributionRate,
-  freelanceRate: contributionRate,
-  freelanceExceptedRate: contributionRate,
-  foreignFlatTaxRate: taxRate,
-  localIncomeTaxRate: taxRate,
+  healthPremiumMax: positiveAmountSchema.multipleOf(10),
+  ltcRatioOfHealth: contributionRateSchema,
+  employmentRate: contributionRateSchema,
+  freelanceRate: contributionRateSchema,
+  freelanceExceptedRate: contributionRateSchema,
+  foreignFlatTaxRate: taxRateSchema,
+  localIncomeTaxRate: taxRateSchema,
   minimumWithholding: amountSchema,
   mealAllowanceLimit: amountSchema,
   /** For one child, two children, and each further child. */
   childCredit: z.tuple([amountSchema, amountSchema, amountSchema]),
   perDependentDeduction: amountSchema,
-  earnedIncomeDeduction: createScheduleSchema(step.extend({ rate: factor })),
-  taxBrackets: createScheduleSchema(step.extend({ rate: taxRate, baseTax: amountSchema })),
+  earnedIncomeDeduction: createScheduleSchema(boundSchema.extend({ rate: factorSchema })),
+  taxBrackets: createScheduleSchema(
+    boundSchema.extend({ rate: taxRateSchema, baseTax: amountSchema }),
+  ),
   withholdingTable: z.object({
-    maxPay: positiveAmount,
-    bands: createScheduleSchema(step.extend({ width: positiveAmount })),
-    pensionRate: contributionRate,
-    pensionBaseMax: positiveAmount,
+    maxPay: positiveAmountSchema,
+    bands: createScheduleSchema(boundSchema.extend({ width: positiveAmountSchema })),
+    pensionRate: contributionRateSchema,
+    pensionBaseMax: positiveAmountSchema,
     /** Each tuple is for one, two, and three or more dependents. */
     specialDeduction: z.object({
       baseAmounts: z.tuple([amountSchema, amountSchema, amountSchema]),
       steps: createScheduleSchema(
-        step.extend({ rates: z.tuple([factor, factor, factor]), reduction: excessRule.optional() }),
+        boundSchema.extend({
+          rates: z.tuple([factorSchema, factorSchema, factorSchema]),
+          reduction: excessRuleSchema.optional(),
+        }),
       ),
-      largeFamilyAddition: excessRule,
+      largeFamilyAddition: excessRuleSchema,
     }),
-    taxCredit: createScheduleSchema(step.extend({ rate: factor })),
+    taxCredit: createScheduleSchema(boundSchema.extend({ rate: factorSchema })),
     taxCreditLimits: createScheduleSchema(
-      step.extend({ max: amountSchema, min: amountSchema, reductionRate: factor }),
+      boundSchema.extend({ max: amountSchema, min: amountSchema, reductionRate: factorSchema }),
     ),
     highPayBrackets: createScheduleSchema(
-      step.extend({ baseTax: amountSchema, factor, rate: taxRate }),
+      boundSchema.extend({ baseTax: amountSchema, factor: factorSchema, rate: taxRateSchema }),
     ),
   }),
 });
@@ -75,15 +80,15 @@ export const rateSetSchema = revisableRatesSchema.extend({
     .refine((version) => isValidVersion(version), 'expected a semantic version'),
   publishedAt: z.union([z.string().date(), z.string().datetime({ offset: true })]),
   source: z.enum(['bundled', 'remote']).default('bundled'),
-  minWageHourly: positiveAmount.max(1_000_000),
-  probationFactor: factor,
-  overtimeNightPremiumRate: factor,
-  latePaymentInterestRate: factor,
+  minWageHourly: positiveAmountSchema.max(1_000_000),
+  probationFactor: factorSchema,
+  overtimeNightPremiumRate: factorSchema,
+  latePaymentInterestRate: factorSchema,
   retirementTax: z.object({
     effectiveFrom: z.string().date(),
     /** `upTo` is in years of service, and `rate` in won per year. */
-    serviceDeduction: createScheduleSchema(step.extend({ rate: amountSchema })),
-    convertedPayDeduction: createScheduleSchema(step.extend({ rate: factor })),
+    serviceDeduction: createScheduleSchema(boundSchema.extend({ rate: amountSchema })),
+    convertedPayDeduction: createScheduleSchema(boundSchema.extend({ rate: factorSchema })),
   }),
   revisions: z
     .array(
@@ -95,4 +100,4 @@ export const rateSetSchema = revisableRatesSchema.extend({
 });
 
 export type RateSet = Readonly<z.infer<typeof rateSetSchema>>;
-export type ExcessRule = Readonly<z.infer<typeof excessRule>>;
+export type ExcessRule = Readonly<z.infer<typeof excessRuleSchema>>;

@@ -28,7 +28,10 @@ export function buildShareText({
       `■ ${section.title}`,
       ...section.lines.map(formatLine),
     ]),
-    [`${rateYear}년 요율로 계산했어요. ${ESTIMATE_NOTICE}`],
+    [
+      '계산식의 끝자리는 항목마다 정해진 대로 버리거나 올렸어요.',
+      `${rateYear}년 요율로 계산했어요. ${ESTIMATE_NOTICE}`,
+    ],
   ];
   return paragraphs.map((paragraph) => paragraph.join('\n')).join('\n\n');
 }

@@ -7,9 +7,9 @@ import { CALCULATORS } from '@/shared/snapshot/calculators';
 
 /** Returns a function that fills a snapshot's calculator with its input and opens it. */
 export function useEditInCalculator(): (snapshot: CalculationSnapshot) => void {
-  const setNetPayValues = useNetPayForm((state) => state.setValues);
-  const setHourlyValues = useHourlyForm((state) => state.setValues);
-  const setSeveranceValues = useSeveranceForm((state) => state.setValues);
+  const setNetPayValues = useNetPayForm((state) => state.replaceValues);
+  const setHourlyValues = useHourlyForm((state) => state.replaceValues);
+  const setSeveranceValues = useSeveranceForm((state) => state.replaceValues);
   const openTab = useOpenTab();
 
   return ({ type, input, rateYear }) => {

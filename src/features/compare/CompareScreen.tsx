@@ -17,7 +17,7 @@ export function CompareScreen(): ReactElement {
   const records = useSavedList((state) => state.records).filter(isSavedNetPay);
   const [{ firstId, secondId }, setSelection] = useState<Selection>({});
 
-  // A side with no selection, or whose record was deleted, takes the newest record still free.
+  // A side with no selection, or whose record was deleted, takes the newest unselected record.
   const findRecord = (
     id: string | undefined,
     otherId: string | undefined,

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { calculateHourlyPay } from '@/domain/hourly/calculateHourlyPay';
 import type { HourlyInput } from '@/domain/hourly/hourlyInput';
@@ -17,6 +18,7 @@ import { HourlyRateCard } from './components/HourlyRateCard';
 import { HourlyResultCard } from './components/HourlyResultCard';
 import { RateYearChip } from './components/RateYearChip';
 import { useHourlyForm } from './hourlyForm';
+import { getMonthlyPayTitle } from './hourlyLabels';
 import { NIGHT_HOURS_RANGE, parseHourlyForm, WORKDAYS_RANGE } from './parseHourlyForm';
 
 export function HourlyScreen(): ReactElement {
@@ -29,13 +31,14 @@ export function HourlyScreen(): ReactElement {
 
   return (
     <CalculatorScreen
+      key={formState.replacementCount}
       title="시급"
       headerAction={
         <RateYearChip rateSet={rateSet} onChange={form.bindChoice('rateYear').onChange} />
       }
       footer={
         <ResultFooter
-          label={values.probation ? '수습 중 세전 월급' : '세전 월급'}
+          label={getMonthlyPayTitle(values.probation)}
           hint={form.errorHint ?? '시급을 넣어 주세요'}
           result={
             result && {
@@ -77,7 +80,7 @@ export function HourlyScreen(): ReactElement {
           input={input}
           result={result}
           rateSet={rateSet}
-          workplaceSize={form.bindChoice('hasFiveOrMoreEmployees')}
+          fiveOrMoreEmployeesBinding={form.bindChoice('hasFiveOrMoreEmployees')}
         />
       )}
       <AdvancedOptionsCard
@@ -87,7 +90,7 @@ export function HourlyScreen(): ReactElement {
       >
         <StepperField
           label="주 야간 근무"
-          caption="주 근무시간 중 밤 10시 ~ 아침 6시"
+          caption="밤 10시~아침 6시"
           range={NIGHT_HOURS_RANGE}
           {...form.bindText('nightHours')}
         />
@@ -98,7 +101,7 @@ export function HourlyScreen(): ReactElement {
 
 function describeDailyHours({ weeklyHours, daysPerWeek }: Partial<HourlyInput>): string {
   if (weeklyHours === undefined || daysPerWeek === undefined) return '한 주에 일하는 날';
-  const dailyHours = weeklyHours / daysPerWeek;
-  const roundedHours = Math.round(dailyHours * 100) / 100;
-  return `하루 ${roundedHours === dailyHours ? '' : '약 '}${formatHours(roundedHours)}`;
+  const dailyHours = Big(weeklyHours).div(daysPerWeek);
+  const roundedHours = dailyHours.round(2).toNumber();
+  return `하루 ${dailyHours.eq(roundedHours) ? '' : '약 '}${formatHours(roundedHours)}`;
 }

@@ -188,7 +188,7 @@ function buildProbationNote(input: HourlyInput, result: HourlyResult, rateSet: R
     formula: `처음 3개월 ${formatWon(result.effectiveHourlyRate)}, 4개월째부터 ${formatWon(input.rate)}`,
     explanations: [
       isBelowMinimum
-        ? '최저임금보다 적게 주는 것은 1년 이상 계약의 처음 3개월에만 돼요. 단순노무 일에는 허용되지 않아요.'
+        ? '최저임금보다 적게 주는 것은 1년 이상 계약의 처음 3개월에만 가능해요. 단순노무(배달, 청소 등)는 안 돼요.'
         : '수습 기간에도 최저임금 이상이에요.',
       result.isBelowMinimumWage &&
         `수습이어도 최저임금의 ${formatPercent(rateSet.probationFactor)}보다 적게 줄 수는 없어요.`,

@@ -1,15 +1,11 @@
-import { calculateHourlyPay } from '@/domain/hourly/calculateHourlyPay';
+import { calculateHourlyPay, calculatePayAfterProbation } from '@/domain/hourly/calculateHourlyPay';
 import type { HourlyInput } from '@/domain/hourly/hourlyInput';
 import type { RateSet } from '@/domain/rates/rateSet';
 import { compactList } from '@/shared/compactList';
 import { formatDays, formatHours, formatWon } from '@/shared/format/numberFormat';
 import type { SnapshotOfType } from '@/shared/snapshot/calculationSnapshot';
 import { buildHourlyLines } from './buildHourlyLines';
-import { describeMinimumWageShortfall } from './hourlyLabels';
-
-export function calculatePayAfterProbation(input: HourlyInput, rateSet: RateSet): number {
-  return calculateHourlyPay({ ...input, probation: false }, rateSet).monthlyPay;
-}
+import { describeMinimumWageShortfall, getMonthlyPayTitle } from './hourlyLabels';
 
 export function buildHourlySnapshot(
   input: HourlyInput,
@@ -32,7 +28,7 @@ export function buildHourlySnapshot(
       input.hasFiveOrMoreEmployees && { label: '사업장', text: '5인 이상' },
     ]),
     summary: {
-      title: input.probation ? '수습 중 세전 월급' : '세전 월급',
+      title: getMonthlyPayTitle(input.probation),
       amount: result.monthlyPay,
       unit: 'won',
       basis: `${rateSet.year}년 기준`,

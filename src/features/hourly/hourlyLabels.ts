@@ -3,6 +3,9 @@ import type { RateSet } from '@/domain/rates/rateSet';
 import { formatHours, formatWon } from '@/shared/format/numberFormat';
 import type { BreakdownLine } from '@/shared/snapshot/calculationSnapshot';
 
+const ELIGIBLE_BADGE = { label: '주 15시간 이상', tone: 'primary' } as const;
+const INELIGIBLE_BADGE = { label: '대상 아님', tone: 'neutral' } as const;
+
 /** Returns undefined for a rate that reaches the minimum wage. */
 export function describeMinimumWageShortfall(
   hourlyRate: number,
@@ -29,5 +32,6 @@ export function describeHolidayIneligibility({
     : rule;
 }
 
-const ELIGIBLE_BADGE = { label: '주 15시간 이상', tone: 'primary' } as const;
-const INELIGIBLE_BADGE = { label: '대상 아님', tone: 'neutral' } as const;
+export function getMonthlyPayTitle(isOnProbation: boolean): string {
+  return isOnProbation ? '수습 중 세전 월급' : '세전 월급';
+}

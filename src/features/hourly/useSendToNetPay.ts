@@ -3,7 +3,7 @@ import type { HourlyResult } from '@/domain/hourly/calculateHourlyPay';
 import { DEFAULT_NET_PAY_VALUES, NetPayFormContext } from '@/features/netPay/netPayForm';
 import { useOpenTab } from '@/navigation/useOpenTab';
 import { toAmountText } from '@/shared/form/amountText';
-import { useRequiredContext } from '@/shared/state/createStoreContext';
+import { useRequiredContext } from '@/shared/state/useRequiredContext';
 
 /** Returns a function that opens Net Pay on a monthly pay, keeping only that form's family counts. */
 export function useSendToNetPay({ monthlyPay, isUnderInsuredHours }: HourlyResult): () => void {
@@ -11,8 +11,8 @@ export function useSendToNetPay({ monthlyPay, isUnderInsuredHours }: HourlyResul
   const openTab = useOpenTab();
 
   return useLatestCallback(() => {
-    const { values, setValues } = netPayForm.getState();
-    setValues({
+    const { values, replaceValues } = netPayForm.getState();
+    replaceValues({
       ...DEFAULT_NET_PAY_VALUES,
       dependents: values.dependents,
       children: values.children,

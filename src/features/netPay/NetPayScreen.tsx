@@ -24,23 +24,27 @@ import { parseNetPayForm } from './parseNetPayForm';
 export function NetPayScreen(): ReactElement {
   const formState = useNetPayForm((state) => state);
   const { values } = formState;
-  const { rateSet, payMonth: defaultPayMonth } = useRatePeriod(values.payDate?.year);
-  const payMonth = values.payDate?.month ?? defaultPayMonth;
+  const { rateSet, payMonth: defaultPayMonth } = useRatePeriod(values.payYearMonth?.year);
+  const payMonth = values.payYearMonth?.month ?? defaultPayMonth;
   const rates = getRatesForMonth(rateSet, payMonth);
 
   const { input, conditions, gross, errors } = parseNetPayForm(values, payMonth);
   const form = bindForm(formState, errors);
-  const result = input && calculateNetPay(input, rateSet);
+  const netPay = input && calculateNetPay(input, rateSet).netPay;
+  const isNegative = netPay !== null && netPay < 0;
+  // Minimum premiums make the first digits of any gross negative.
+  const isGrossIncomplete = isNegative && formState.focusedField === 'gross';
   const isEmployee = values.mode === 'employee';
 
   return (
     <CalculatorScreen
+      key={formState.replacementCount}
       title="실수령액"
       headerAction={
         <PayMonthChip
           year={rateSet.year}
           month={payMonth}
-          onChange={form.bindChoice('payDate').onChange}
+          onChange={form.bindChoice('payYearMonth').onChange}
         />
       }
       footer={
@@ -48,10 +52,12 @@ export function NetPayScreen(): ReactElement {
           label="예상 월 실수령액"
           hint={form.errorHint ?? '세전 금액을 넣어 주세요'}
           result={
-            result && {
-              text: formatWon(result.netPay),
-              buildSnapshot: () => buildNetPaySnapshot(input, rateSet),
-            }
+            input && netPay !== null
+              ? {
+                  text: isGrossIncomplete ? '…' : formatWon(netPay),
+                  buildSnapshot: () => buildNetPaySnapshot(input, rateSet),
+                }
+              : null
           }
         />
       }
@@ -65,7 +71,7 @@ export function NetPayScreen(): ReactElement {
         <Notice message="월 60시간 미만이라 국민연금과 건강보험을 껐어요. 내고 있다면 상세 조건에서 켜 주세요." />
       )}
       <GrossCard form={form} gross={gross} />
-      {result && result.netPay < 0 && formState.focusedField !== 'gross' && (
+      {input && isNegative && !isGrossIncomplete && (
         <Notice tone="warning" message={describeNegativeNetPay(input)} />
       )}
       {isEmployee && <DeductionFieldsCard form={form} rates={rates} />}

@@ -16,7 +16,7 @@ export type NetPayFormValues = Readonly<{
   dependents: string;
   children: string;
   /** Null follows the active rate year and its default month. */
-  payDate: Readonly<{ year: number; month: number }> | null;
+  payYearMonth: Readonly<{ year: number; month: number }> | null;
   exemptInsurances: readonly Insurance[];
   pensionBase: string;
   healthBase: string;
@@ -35,7 +35,7 @@ export const DEFAULT_NET_PAY_VALUES: NetPayFormValues = {
   nonTaxable: '',
   dependents: '1',
   children: '0',
-  payDate: null,
+  payYearMonth: null,
   exemptInsurances: [],
   pensionBase: '',
   healthBase: '',
@@ -57,7 +57,7 @@ export function toNetPayFormValues(input: NetPayInput, rateYear: number): NetPay
     nonTaxable: toAmountText(input.nonTaxable),
     dependents: String(input.dependents),
     children: String(input.children),
-    payDate: { year: rateYear, month: input.payMonth },
+    payYearMonth: { year: rateYear, month: input.payMonth },
     exemptInsurances: input.exemptInsurances ?? [],
     pensionBase: toAmountText(input.pensionBase),
     healthBase: toAmountText(input.healthBase),

@@ -6,7 +6,7 @@ import {
   type NetPayInput,
 } from '@/domain/netPay/netPayInput';
 import { compactList } from '@/shared/compactList';
-import { hasNonZeroAmount } from '@/shared/form/amountText';
+import { describeAmountText } from '@/shared/form/amountText';
 import type { NetPayFormValues } from './netPayForm';
 
 export const DEDUCTION_LABELS: Readonly<Record<DeductionId, string>> = {
@@ -23,10 +23,10 @@ export const ASSESSED_BASE_LABELS = { pension: '기준소득월액', health: '�
 export const EXEMPTION_REASONS: Readonly<Record<Insurance, string>> = {
   pension:
     '60세 이상이거나 월 60시간 미만이면 보통 내지 않아요. 외국인은 국적과 비자에 따라 달라요.',
-  health: '월 60시간 미만이면 보통 내지 않아요. 외국인 직원도 가입해야 해요.',
+  health: '외국인도 가입해야 해요. 월 60시간 미만으로 일하면 보통 내지 않아요.',
   longTermCare: 'E-9, H-2, D-3, E-8 비자는 신청하면 내지 않아요.',
   employment:
-    '65세 이후에 새로 입사했다면 내지 않아요. E 계열, F-4, H-2 비자는 가입을 고를 수 있어요.',
+    '65세 이후에 새로 입사했다면 내지 않아요. E 계열, F-4, H-2 비자는 원할 때만 가입해요.',
 };
 
 export const LONG_TERM_CARE_DEPENDENCY = '건강보험을 내지 않으면 장기요양보험도 내지 않아요.';
@@ -44,14 +44,10 @@ export function describeAdvancedOptions(values: NetPayFormValues): string[] {
   if (values.mode === 'freelance') return values.isExceptedOccupation ? ['세율 예외 업종'] : [];
 
   const isExempt = (insurance: Insurance): boolean => values.exemptInsurances.includes(insurance);
-  const describeBase = (insurance: 'pension' | 'health'): string | false => {
-    const text = values[`${insurance}Base`];
-    return (
-      !isExempt(insurance) &&
-      hasNonZeroAmount(text) &&
-      `${ASSESSED_BASE_LABELS[insurance]} ${text}원`
-    );
-  };
+  const describeBase = (insurance: 'pension' | 'health'): string | null =>
+    isExempt(insurance)
+      ? null
+      : describeAmountText(ASSESSED_BASE_LABELS[insurance], values[`${insurance}Base`]);
 
   return compactList([
     ...INSURANCES.filter(isExempt).map(

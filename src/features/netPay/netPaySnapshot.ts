@@ -58,7 +58,10 @@ function describeConditions(input: NetPayInput, rateYear: number): LabelledText[
     { label: '일하는 형태', text: isEmployee ? '직장인' : '알바·프리랜서' },
     { label: `${getPeriodLabel(input)} (세전)`, text: formatWon(input.gross) },
     isEmployee && { label: '월 비과세액', text: formatWon(input.nonTaxable) },
-    isEmployee && { label: '부양가족', text: `${input.dependents}명 (자녀 ${input.children}명)` },
+    isEmployee && {
+      label: '부양가족',
+      text: `본인 포함 ${input.dependents}명 (자녀 ${input.children}명)`,
+    },
     advancedOptions.length > 0 && { label: '상세 조건', text: advancedOptions.join(', ') },
   ]);
 }

@@ -1,13 +1,12 @@
-import { CommonActions } from '@react-navigation/native';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { calculateNetPay } from '@/domain/netPay/calculateNetPay';
-import { DEDUCTION_IDS, type Deductions } from '@/domain/netPay/deductions';
+import { DEDUCTION_IDS, type DeductionId, type Deductions } from '@/domain/netPay/deductions';
 import type { PayslipDeductions, Scenario } from '@/domain/payslip/payslip';
 import { reconcilePayslip } from '@/domain/payslip/reconcilePayslip';
-import { toNetPayFormValues, useNetPayForm } from '@/features/netPay/netPayForm';
-import { buildNetPaySnapshot, type NetPaySnapshot } from '@/features/netPay/netPaySnapshot';
+import { buildNetPaySnapshot } from '@/features/netPay/netPaySnapshot';
+import { RateYearNotice } from '@/features/rates/RateYearNotice';
 import { useRateSet } from '@/features/rates/useRateSet';
 import type { StackScreenProps } from '@/navigation/routes';
 import { AppText } from '@/shared/components/AppText';
@@ -24,6 +23,7 @@ import { RecalculationCard } from './components/RecalculationCard';
 import { ReconciliationCard } from './components/ReconciliationCard';
 import { EMPTY_PAYSLIP_VALUES, parsePayslipForm, usePayslipForm } from './payslipForm';
 import { usePayslipCauses } from './usePayslipCauses';
+import { usePayslipSnapshot } from './usePayslipSnapshot';
 
 export function PayslipScreen(props: StackScreenProps<'Payslip'>): ReactElement {
   return (
@@ -34,8 +34,8 @@ export function PayslipScreen(props: StackScreenProps<'Payslip'>): ReactElement 
 }
 
 function PayslipCheck({ navigation, route }: StackScreenProps<'Payslip'>): ReactElement {
-  const { snapshot: originalSnapshot, breakdownKey } = route.params;
-  const [snapshot, setSnapshot] = useState(originalSnapshot);
+  const originalSnapshot = route.params.snapshot;
+  const [snapshot, replaceSnapshot] = usePayslipSnapshot(route.params);
   const { input } = snapshot;
   const rateSet = useRateSet(snapshot.rateYear);
   const result = calculateNetPay(input, rateSet);
@@ -44,18 +44,8 @@ function PayslipCheck({ navigation, route }: StackScreenProps<'Payslip'>): React
   const { deductions, otherDeductions, paidAmount, errors } = parsePayslipForm(formState.values);
   const form = bindForm(formState, errors);
   const { causes, isStale } = usePayslipCauses({ input, rateSet });
-  const setNetPayValues = useNetPayForm((state) => state.setValues);
+  const completeDeductions = omitIncompleteLine(deductions, result, isStale);
   const showToast = useShowToast();
-
-  function replaceSnapshot(nextSnapshot: NetPaySnapshot): void {
-    setSnapshot(nextSnapshot);
-    if (breakdownKey === undefined) return;
-    setNetPayValues(toNetPayFormValues(nextSnapshot.input, nextSnapshot.rateYear));
-    navigation.dispatch({
-      ...CommonActions.setParams({ snapshot: nextSnapshot }),
-      source: breakdownKey,
-    });
-  }
 
   const clearForm = useLatestCallback(() => form.setValues(EMPTY_PAYSLIP_VALUES));
   const applyScenario = useLatestCallback((scenario: Scenario) => {
@@ -69,7 +59,7 @@ function PayslipCheck({ navigation, route }: StackScreenProps<'Payslip'>): React
       <View style={styles.text}>
         <WrappingRow isJustified style={styles.heading}>
           <AppText role="heading" variant="title">
-            {describeProgress(deductions, result)}
+            {describeProgress(completeDeductions, result)}
           </AppText>
           {Object.values(form.values).some(Boolean) && (
             <TextButton label="모두 지우기" onPress={clearForm} />
@@ -81,6 +71,7 @@ function PayslipCheck({ navigation, route }: StackScreenProps<'Payslip'>): React
           color="textSecondary"
         >{`세전 ${formatWon(result.monthlyGross)} · ${rateSet.year}년 ${input.payMonth}월 기준`}</AppText>
       </View>
+      <RateYearNotice />
       <Card>
         {DEDUCTION_IDS.map((id, index) => (
           <Fragment key={id}>
@@ -88,7 +79,7 @@ function PayslipCheck({ navigation, route }: StackScreenProps<'Payslip'>): React
             <DeductionRow
               id={id}
               calculatedAmount={result[id]}
-              typedAmount={deductions[id]}
+              typedAmount={completeDeductions[id]}
               cause={causes[id]}
               isCauseStale={isStale(id)}
               onApply={applyScenario}
@@ -119,6 +110,18 @@ function PayslipCheck({ navigation, route }: StackScreenProps<'Payslip'>): React
       </AppText>
     </>
   );
+}
+
+/** Omits a line that is being edited and still has fewer digits than its calculated amount. */
+function omitIncompleteLine(
+  typed: PayslipDeductions,
+  calculated: Deductions,
+  isEdited: (id: DeductionId) => boolean,
+): PayslipDeductions {
+  const incompleteId = DEDUCTION_IDS.find(
+    (id) => isEdited(id) && String(typed[id] ?? '').length < String(calculated[id]).length,
+  );
+  return incompleteId ? { ...typed, [incompleteId]: undefined } : typed;
 }
 
 function describeProgress(typed: PayslipDeductions, calculated: Deductions): string {

@@ -9,7 +9,7 @@ export type CauseDescription = Readonly<{ title: string; advice: string }>;
 const UNKNOWN_CAUSE: CauseDescription = {
   title: '이 금액이 나오는 조건을 찾지 못했어요.',
   advice:
-    '보험료나 세금의 정산분, 상여금이 들어 있는지, 한 달을 다 일하지 않은 달인지 급여 담당자에게 물어보세요.',
+    '정산이나 상여금이 있었거나, 한 달을 다 일하지 않았을 수 있어요. 급여 담당자에게 물어보세요.',
 };
 
 const ARITHMETIC_CAUSES: Readonly<Record<ArithmeticCause['kind'], CauseDescription>> = {
@@ -28,11 +28,11 @@ const ARITHMETIC_CAUSES: Readonly<Record<ArithmeticCause['kind'], CauseDescripti
   },
   followsHealthPremium: {
     title: '명세서의 건강보험료로 계산하면 이 금액이 나와요.',
-    advice: '건강보험료가 달라서 따라 달라졌을 수 있어요. 건강보험료가 맞는지 먼저 확인해 보세요.',
+    advice: '건강보험료가 바뀌면 이 금액도 함께 바뀌어요. 건강보험료가 맞는지 먼저 확인해 보세요.',
   },
   followsIncomeTax: {
     title: '명세서의 소득세로 계산하면 이 금액이 나와요.',
-    advice: '소득세가 달라서 따라 달라졌을 수 있어요. 소득세가 맞는지 먼저 확인해 보세요.',
+    advice: '소득세가 바뀌면 이 금액도 함께 바뀌어요. 소득세가 맞는지 먼저 확인해 보세요.',
   },
 };
 
@@ -52,7 +52,7 @@ function describeInputCause(
     case 'notEnrolled':
       return [
         '이 보험에 가입하지 않았다면',
-        '나이, 근무시간, 비자에 따라 내지 않을 수 있어요. 국민연금과 건강보험은 보통 입사한 다음 달부터 내요.',
+        `나이, 근무시간, 비자에 따라 내지 않을 수 있어요.${id === 'employmentPremium' ? '' : ' 입사한 달에도 보통 내지 않아요.'}`,
       ];
     case 'otherRates':
       return [
@@ -62,7 +62,7 @@ function describeInputCause(
     case 'nonTaxable':
       return [
         `비과세액이 ${formatWon(input.nonTaxable)}이면`,
-        '회사가 식대 같은 비과세 항목을 다르게 셌을 수 있어요.',
+        '회사가 식대 같은 비과세 항목을 다르게 계산했을 수 있어요.',
       ];
     case 'withholdingPercent':
       return [
@@ -79,6 +79,8 @@ function describeInputCause(
         `외국인 단일세율 ${formatPercent(rates.foreignFlatTaxRate)}이면`,
         '단일세율은 본인이 신청했을 때만 적용돼요.',
       ];
+    case 'tableTax':
+      return ['단일세율이 아닌 보통 세율이면', '단일세율 신청이 반영됐는지 회사에 물어보세요.'];
     case 'freelance':
       return [
         `프리랜서로 ${formatPercent(getFreelanceRate(rates, input.isExceptedOccupation))}를 떼면`,

@@ -20,10 +20,10 @@ export const RateYearNotice = memo(function RateYearNotice(): ReactElement | nul
   const selectRateYear = useSelectRateYear();
   const showToast = useShowToast();
 
-  async function checkAndReport(): Promise<void> {
+  async function checkRatesAndShowToast(): Promise<void> {
     Keyboard.dismiss();
     const outcome = await checkRates();
-    if (outcome !== 'updated') showToast(CHECK_OUTCOME_MESSAGES[outcome]);
+    if (outcome && outcome !== 'updated') showToast(CHECK_OUTCOME_MESSAGES[outcome]);
   }
 
   if (activeYear >= getYear(today)) return null;
@@ -41,7 +41,7 @@ export const RateYearNotice = memo(function RateYearNotice(): ReactElement | nul
       action={{
         label: isChecking ? '확인 중…' : '지금 확인',
         isDisabled: isChecking,
-        onPress: checkAndReport,
+        onPress: checkRatesAndShowToast,
       }}
     />
   );

@@ -8,6 +8,7 @@ import {
   writeStoredValue,
   type StoredValue,
 } from '@/shared/storage/storedValues';
+import { isOlderRateSet } from './rateSelection';
 
 const SETTINGS_KEY = 'settings';
 const RATE_SET_KEY_PREFIX = 'rates/';
@@ -42,20 +43,21 @@ export function writeSettings(settings: Settings): Promise<void> {
   return writeStoredValue(SETTINGS_KEY, { schemaVersion: SCHEMA_VERSION, settings });
 }
 
-/** Returns every readable cached set. It never throws, since the bundled set can always serve. */
+/** Returns every readable cached set. It never throws, since the bundled set is the fallback. */
 export async function readCachedRateSets(): Promise<RateSet[]> {
   const keys = await listStorageKeys(RATE_SET_KEY_PREFIX).catch(() => []);
-  const storedSets = await Promise.all(
-    keys.map((key) =>
-      readStoredValue(key, (json) => parseRateSet(storedRateSetSchema.parse(json).rateSet)),
-    ),
-  );
+  const storedSets = await Promise.all(keys.map(readCachedRateSet));
   return compactList(storedSets.map(({ value }) => value));
 }
 
-export function writeCachedRateSet(rateSet: RateSet): Promise<void> {
-  return writeStoredValue(`${RATE_SET_KEY_PREFIX}${rateSet.year}`, {
-    schemaVersion: SCHEMA_VERSION,
-    rateSet,
-  });
+/** Keeps a newer stored set, which the caller lacks if reading it failed at launch. */
+export async function writeCachedRateSet(rateSet: RateSet): Promise<void> {
+  const key = `${RATE_SET_KEY_PREFIX}${rateSet.year}`;
+  const { value: storedSet } = await readCachedRateSet(key);
+  if (storedSet && isOlderRateSet(rateSet, storedSet)) return;
+  await writeStoredValue(key, { schemaVersion: SCHEMA_VERSION, rateSet });
+}
+
+function readCachedRateSet(key: string): Promise<StoredValue<RateSet>> {
+  return readStoredValue(key, (json) => parseRateSet(storedRateSetSchema.parse(json).rateSet));
 }

@@ -32,12 +32,13 @@ export type RatesState = Readonly<{
   /** The downloaded or cached rates are older than the bundled ones, and are ignored. */
   hasOutdatedSet: boolean;
   loadRates: () => Promise<void>;
-  /** Joins the request in flight, if there is one. Never rejects. */
-  checkRates: () => Promise<CheckOutcome>;
+  /** Joins the request in flight, if any. It never rejects, and gives null after `stopChecks`. */
+  checkRates: () => Promise<CheckOutcome | null>;
   checkRatesIfDue: () => Promise<void>;
   selectRateYear: (year: number) => Promise<void>;
-  /** Discards the request in flight and waits for pending writes, so that none follows a reset. */
-  cancelCheck: () => Promise<void>;
+  /** Discards every later response and awaits pending writes, so that none follows a reset. */
+  stopChecks: () => Promise<void>;
+  resumeChecks: () => void;
 }>;
 
 export const [RatesStoreContext, useRatesStore] =
@@ -48,8 +49,8 @@ export function createRatesStore(
   bundledRateSet: RateSet,
 ): StoreApi<RatesState> {
   const enqueueWrite = createTaskQueue();
-  let pendingCheck: Promise<CheckOutcome> | null = null;
-  let isCheckCancelled = false;
+  let pendingCheck: Promise<CheckOutcome | null> | null = null;
+  let isStopped = false;
   let lastFailure: string | null = null;
   let hasUnreadableSettings = false;
 
@@ -62,34 +63,34 @@ export function createRatesStore(
       let settings: Settings = { ...get().settings, lastRateCheck: new Date().toISOString() };
       if (accepted) {
         await writeCachedRateSet(accepted.rateSet);
-        set({ rateSets: upsertRateSet(get().rateSets, accepted.rateSet), hasOutdatedSet: false });
+        set({ rateSets: upsertRateSet(get().rateSets, accepted.rateSet) });
         settings = {
           ...settings,
           lastRateEtag: accepted.etag,
           lastRateEtagYear: accepted.rateSet.year,
         };
       }
+      set({ settings, hasOutdatedSet: false });
       // Writing here would replace an unreadable value with defaults that the user never chose.
       if (!hasUnreadableSettings) await writeSettings(settings);
-      set({ settings });
       return outcome;
     }
 
-    async function requestRates(): Promise<CheckOutcome> {
+    async function requestRates(): Promise<CheckOutcome | null> {
       const { rateSets, settings } = get();
       const hasCachedSet = findRateSet(rateSets, settings.lastRateEtagYear)?.source === 'remote';
       const response = await ratesSource
         .fetchRates(hasCachedSet ? settings.lastRateEtag : null)
         .catch(() => null);
-      if (!response || isCheckCancelled) return 'offline';
-      return enqueueWrite(() => storeResponse(response)).catch(() => 'storageError');
+      if (isStopped) return null;
+      if (!response) return 'offline';
+      return enqueueWrite(() => storeResponse(response)).catch((): CheckOutcome => 'storageError');
     }
 
-    async function runCheck(): Promise<CheckOutcome> {
-      isCheckCancelled = false;
+    async function runCheck(): Promise<CheckOutcome | null> {
       set({ isChecking: true });
       const outcome = await requestRates();
-      lastFailure = isSuccessfulOutcome(outcome) ? null : new Date().toISOString();
+      lastFailure = outcome && isSuccessfulOutcome(outcome) ? null : new Date().toISOString();
       pendingCheck = null;
       set({ isChecking: false, lastOutcome: outcome });
       return outcome;
@@ -136,8 +137,12 @@ export function createRatesStore(
           set({ settings });
         }),
 
-      cancelCheck() {
-        isCheckCancelled = true;
+      resumeChecks() {
+        isStopped = false;
+      },
+
+      stopChecks() {
+        isStopped = true;
         return enqueueWrite(() => Promise.resolve());
       },
     };

@@ -50,7 +50,7 @@ export function createSavedListStore(savedStore: SavedStore): StoreApi<SavedList
       changes: CalculationSnapshot | Pick<SavedCalc, 'name'>,
     ): Promise<void> {
       return enqueueTask(() =>
-        putRecord({ ...getRecord(id), ...changes, updatedAt: new Date().toISOString() }),
+        putRecord({ ...getRecord(id), ...changes, id, updatedAt: new Date().toISOString() }),
       );
     }
 

@@ -30,8 +30,9 @@ export function RatesCard(): ReactElement {
     previousSet && getRatesForMonth(previousSet, MONTHS_PER_YEAR),
   );
 
-  async function checkAndAnnounce(): Promise<void> {
-    AccessibilityInfo.announceForAccessibility(CHECK_OUTCOME_MESSAGES[await checkRates()]);
+  async function checkRatesAndAnnounce(): Promise<void> {
+    const outcome = await checkRates();
+    if (outcome) AccessibilityInfo.announceForAccessibility(CHECK_OUTCOME_MESSAGES[outcome]);
   }
 
   return (
@@ -59,7 +60,7 @@ export function RatesCard(): ReactElement {
         icon="refresh"
         variant="secondary"
         isBusy={isChecking}
-        onPress={checkAndAnnounce}
+        onPress={checkRatesAndAnnounce}
       />
       {lastOutcome && !isChecking && (
         <Notice
@@ -70,7 +71,7 @@ export function RatesCard(): ReactElement {
       <AppText variant="caption" color="textSecondary" isCentered>
         {settings.lastRateCheck
           ? `마지막 확인 ${formatTimestamp(settings.lastRateCheck)}`
-          : '아직 확인하지 않았어요'}
+          : '아직 확인하지 못했어요'}
       </AppText>
     </Card>
   );

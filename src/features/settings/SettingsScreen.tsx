@@ -24,15 +24,21 @@ type Props = Readonly<{
 
 export function SettingsScreen({ onReset }: Props): ReactElement {
   const [openSheet, setOpenSheet] = useState<'license' | 'reset' | null>(null);
-  const cancelRatesCheck = useRatesStore((state) => state.cancelCheck);
+  const stopChecks = useRatesStore((state) => state.stopChecks);
+  const resumeChecks = useRatesStore((state) => state.resumeChecks);
   const deleteAllRecords = useSavedList((state) => state.deleteAllRecords);
   const showToast = useShowToast();
   const closeSheet = (): void => setOpenSheet(null);
 
   async function resetAllData(): Promise<void> {
-    await cancelRatesCheck();
-    await deleteAllRecords();
-    await removeStorageKeys();
+    await stopChecks();
+    try {
+      await deleteAllRecords();
+      await removeStorageKeys();
+    } catch (error) {
+      resumeChecks();
+      throw error;
+    }
     onReset();
     showToast('모든 데이터를 지웠어요');
   }

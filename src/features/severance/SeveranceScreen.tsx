@@ -28,7 +28,7 @@ export function SeveranceScreen(): ReactElement {
   const rateSet = useRateSet();
   const { section } = formState.values;
   const parsedForm = parseSeveranceForm(formState.values);
-  const { input, period, eligibility } = parsedForm;
+  const { input, employment, eligibility } = parsedForm;
   const form = bindForm(formState, parsedForm.errors);
 
   const isLeave = section === 'leave';
@@ -38,19 +38,20 @@ export function SeveranceScreen(): ReactElement {
     !isLeave && input?.wages
       ? calculateSeverance({ ...input.employment, ...input.wages }, rateSet)
       : null;
-  const payable = severance?.isEligible ? severance : null;
+  const eligibleSeverance = severance?.isEligible ? severance : null;
   const headline =
     input &&
     eligibility &&
-    (leave ? getLeaveHeadline(leave) : getSeveranceHeadline(eligibility, payable));
+    (leave ? getLeaveHeadline(leave) : getSeveranceHeadline(eligibility, eligibleSeverance));
 
   return (
     <CalculatorScreen
+      key={formState.replacementCount}
       title="퇴직금·연차"
       footer={
         <ResultFooter
           label={headline?.title ?? HEADLINE_TITLES[section]}
-          hint={form.errorHint ?? (period ? '3개월 임금을 넣어 주세요' : '날짜를 넣어 주세요')}
+          hint={form.errorHint ?? (employment ? '3개월 임금을 넣어 주세요' : '날짜를 넣어 주세요')}
           result={
             headline && {
               text: formatQuantity(headline),
@@ -61,7 +62,7 @@ export function SeveranceScreen(): ReactElement {
       }
     >
       <Card>
-        <Columns minColumnWidth={144}>
+        <Columns minColumnWidth={140}>
           <DateField label="입사일" {...form.bindText('start')} />
           <DateField label="마지막 근무일" {...form.bindText('end')} />
         </Columns>
@@ -72,9 +73,9 @@ export function SeveranceScreen(): ReactElement {
         {...form.bindChoice('section')}
       />
       {isLeave ? (
-        <LeaveSection form={form} period={period} result={leave} />
+        <LeaveSection form={form} employment={employment} result={leave} />
       ) : (
-        <SeveranceSection form={form} parsedForm={parsedForm} result={payable} />
+        <SeveranceSection form={form} parsedForm={parsedForm} result={eligibleSeverance} />
       )}
       <SeveranceOptionsCard
         form={form}

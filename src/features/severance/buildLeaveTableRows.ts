@@ -84,20 +84,22 @@ function describeGrantFormula({ grants, days }: LeaveTableRow): FormulaDetails {
         })),
         formula: `1일 × ${grants.length}개월 = ${formatDays(days)}`,
         explanations: [
-          `첫해에는 한 달을 결근 없이 일할 때마다 1일씩, ${formatDays(MONTHLY_GRANT_COUNT)}까지 생겨요.`,
+          `첫해에는 한 달을 결근 없이 일할 때마다 1일씩, 최대 ${formatDays(MONTHLY_GRANT_COUNT)} 생겨요.`,
         ],
       };
     case 'prorated':
       return {
         formula: `${formatDays(BASE_YEARLY_DAYS)} × ${formatDays(grant.employedDays)} ÷ ${DAYS_PER_YEAR} = ${formatDays(days)}`,
-        explanations: ['입사한 해에 다닌 날짜만큼 첫 1월 1일에 생겨요. 소수 둘째 자리까지 올려요.'],
+        explanations: [
+          '입사한 해에 일한 기간에 비례해 첫 1월 1일에 생겨요. 소수 셋째 자리에서 올림해요.',
+        ],
       };
     case 'yearly': {
       const uncappedDays = BASE_YEARLY_DAYS + grant.seniorityDays;
       return {
         formula: `기본 ${formatDays(BASE_YEARLY_DAYS)} + 가산 ${formatDays(grant.seniorityDays)} = ${formatDays(uncappedDays)}`,
         explanations: compactList([
-          uncappedDays > days && `연차는 ${formatDays(MAX_YEARLY_DAYS)}까지만 생겨요.`,
+          uncappedDays > days && `연차는 한 해에 최대 ${formatDays(MAX_YEARLY_DAYS)}이에요.`,
           '만 3년부터 2년마다 1일씩 늘어요.',
           `가산: (${grant.yearCount}년 − 1) ÷ 2, 소수는 버려요.`,
         ]),

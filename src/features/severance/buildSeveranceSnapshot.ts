@@ -19,6 +19,7 @@ import { buildLeaveLines } from './lines/buildLeaveLines';
 import {
   buildIneligibleLines,
   buildSeveranceLines,
+  describeIneligibility,
   MISSING_ORDINARY_WAGE,
 } from './lines/buildSeveranceLines';
 import { buildSeveranceNotes, buildSmallWorkplaceNote, LEAVE_NOTES } from './lines/notes';
@@ -69,7 +70,11 @@ function buildSeveranceSection(
   const title = '퇴직금';
   const eligibility = assessEligibility(employment);
   if (!eligibility.isEligible) {
-    const summary = { ...getSeveranceHeadline(eligibility, null), metrics: [] };
+    const summary = {
+      ...getSeveranceHeadline(eligibility, null),
+      warning: describeIneligibility(eligibility),
+      metrics: [],
+    };
     return { title, summary, lines: buildIneligibleLines(employment, eligibility), notes: [] };
   }
 

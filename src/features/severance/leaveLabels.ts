@@ -1,10 +1,6 @@
-import {
-  calculateLeavePay,
-  convertLeaveToHours,
-  type LeaveResult,
-} from '@/domain/leave/calculateAnnualLeave';
+import { convertLeaveToHours, type LeaveResult } from '@/domain/leave/calculateAnnualLeave';
 import { formatLongDate } from '@/shared/format/dateFormat';
-import { formatDays, formatHours, formatWon } from '@/shared/format/numberFormat';
+import { formatDays, formatHours } from '@/shared/format/numberFormat';
 
 const NEAR_INCREASE_DAYS = 30;
 
@@ -32,12 +28,14 @@ export function describeLeaveHours(days: number, result: LeaveResult): string | 
 }
 
 /** Says what staying a little longer adds. Returns undefined when the next increase is far off. */
-export function describeNearIncrease({ nextIncrease, details }: LeaveResult): string | undefined {
+export function describeNearIncrease({ nextIncrease, nextGrant }: LeaveResult): string | undefined {
   if (!nextIncrease || nextIncrease.daysAfterEnd > NEAR_INCREASE_DAYS) return undefined;
   const { date, daysAfterEnd, addedDays } = nextIncrease;
-  const advice = `${formatLongDate(date)}까지 ${formatDays(daysAfterEnd)} 더 다니면 연차가 ${formatDays(addedDays)} 더 생겨요.`;
-  if (!details.ordinaryWage) return advice;
-  return `${advice} 수당으로는 ${formatWon(calculateLeavePay(details.ordinaryWage, addedDays).amount)}이에요.`;
+  const condition = `${formatLongDate(date)}까지 ${formatDays(daysAfterEnd)} 더 다니면`;
+  if (nextGrant?.date === date && nextGrant.days === addedDays) {
+    return `${condition} 연차가 ${formatDays(addedDays)} 더 생겨요.`;
+  }
+  return `${condition} 퇴사할 때 정산하는 연차 합계가 ${formatDays(addedDays)} 늘어요. 입사일 기준과 비교한 결과예요.`;
 }
 
 export function describeOveruse({ overusedDays }: LeaveResult): string | undefined {

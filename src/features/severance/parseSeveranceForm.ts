@@ -36,10 +36,10 @@ const usedLeaveSchema = createQuantityFieldSchema(USED_LEAVE_RANGE);
 type Reader = FormReader<SeveranceFormValues>;
 
 export type ParsedSeveranceForm = Readonly<{
-  /** Null until the visible half can be calculated. The other half never blocks it. */
+  /** Null until the visible section can be calculated. The other one never blocks it. */
   input: SeveranceLeaveInput | null;
   /** Both need only the dates and weekly hours. */
-  period: Employment | null;
+  employment: Employment | null;
   eligibility: Eligibility | null;
   wageWindow: WageWindow | null;
   /** The errors of the fields that are on screen. */
@@ -48,8 +48,8 @@ export type ParsedSeveranceForm = Readonly<{
 
 export function parseSeveranceForm(values: SeveranceFormValues): ParsedSeveranceForm {
   const reader = createFormReader(values);
-  const { period, wageWindow } = readPeriod(reader);
-  const eligibility = period && assessEligibility(period);
+  const { employment, wageWindow } = readEmployment(reader);
+  const eligibility = employment && assessEligibility(employment);
 
   // A hidden field gets its own reader, so that its error neither shows nor blocks the result.
   const getReader = (isVisible: boolean): Reader => (isVisible ? reader : createFormReader(values));
@@ -66,25 +66,25 @@ export function parseSeveranceForm(values: SeveranceFormValues): ParsedSeverance
   const leaveOptions =
     usedLeaveDays === undefined ? null : { leaveBasis: values.leaveBasis, usedLeaveDays };
 
-  const isComplete = period !== null && !reader.hasErrors() && (wages !== null || !showsWages);
+  const isComplete = employment !== null && !reader.hasErrors() && (wages !== null || !showsWages);
   const input = isComplete
     ? {
         primarySection: values.section,
-        employment: { ...period, monthlyOrdinaryWage },
+        employment: { ...employment, monthlyOrdinaryWage },
         wages,
         leaveOptions,
       }
     : null;
-  return { input, period, eligibility, wageWindow, errors: reader.errors };
+  return { input, employment, eligibility, wageWindow, errors: reader.errors };
 }
 
-function readPeriod(reader: Reader): Pick<ParsedSeveranceForm, 'period' | 'wageWindow'> {
+function readEmployment(reader: Reader): Pick<ParsedSeveranceForm, 'employment' | 'wageWindow'> {
   const start = reader.readField('start', dateFieldSchema);
   const end = reader.readField('end', dateFieldSchema);
   const weeklyHours = reader.readField('weeklyHours', weeklyHoursFieldSchema);
   if (start && end && end <= start) reader.addError('end', '입사일보다 뒤의 날짜를 넣어 주세요');
   return {
-    period: start && end && !reader.hasErrors() ? { start, end, weeklyHours } : null,
+    employment: start && end && !reader.hasErrors() ? { start, end, weeklyHours } : null,
     wageWindow: end ? getWageWindow(end) : null,
   };
 }

@@ -2,11 +2,11 @@ import { getWeeklyHours } from '@/domain/employment';
 import type { LeaveBasis } from '@/domain/leave/leaveInput';
 import { FULL_TIME_WEEKLY_HOURS } from '@/domain/workingHours';
 import { toAmountText } from '@/shared/form/amountText';
-import type { FormState } from '@/shared/form/createFormStore';
+import type { FormState, FormStore } from '@/shared/form/createFormStore';
 import { formatDate } from '@/shared/format/dateFormat';
 import type { SeveranceLeaveInput } from '@/shared/snapshot/calculationSnapshot';
 import { createStoreContext } from '@/shared/state/createStoreContext';
-import { getToday } from '@/shared/state/useToday';
+import { getToday, subscribeToForeground } from '@/shared/state/useToday';
 
 export type SeveranceFormValues = Readonly<{
   section: SeveranceLeaveInput['primarySection'];
@@ -63,4 +63,15 @@ export function toSeveranceFormValues({
     leaveBasis: leaveOptions?.leaveBasis ?? 'hireDate',
     usedLeaveDays: String(leaveOptions?.usedLeaveDays ?? 0),
   };
+}
+
+/** Keeps an unedited end date at today when the app resumes. Returns the unsubscriber. */
+export function syncEndDateWithToday(formStore: FormStore<SeveranceFormValues>): () => void {
+  let defaultText = formStore.getInitialState().values.end;
+  return subscribeToForeground(() => {
+    const { values, setValues } = formStore.getState();
+    if (values.end !== defaultText) return;
+    defaultText = formatDate(getToday());
+    setValues({ end: defaultText });
+  });
 }

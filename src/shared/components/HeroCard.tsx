@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { WrappingRow } from './WrappingRow';
 
+const MIN_METRIC_WIDTH = 104;
+const METRIC_CHARACTER_WIDTH = 9;
+
 type Props = Readonly<{
   title: string;
   amountText: string;
@@ -57,7 +60,12 @@ export function HeroCard({
         )}
       </View>
       {metrics.length > 0 && (
-        <Columns minColumnWidth={104}>
+        <Columns
+          minColumnWidth={Math.max(
+            MIN_METRIC_WIDTH,
+            ...metrics.map(({ text }) => text.length * METRIC_CHARACTER_WIDTH),
+          )}
+        >
           {metrics.map(({ label, text }) => (
             <View key={label} style={styles.metric}>
               <AppText variant="caption" color="onHeroSecondary">
@@ -73,12 +81,12 @@ export function HeroCard({
   );
   if (!onPress) return content;
 
-  const spokenParts = [
+  const accessibilityLabelParts = [
     `${title} ${amountText}${unit}`,
     ...metrics.map(({ label, text }) => `${label} ${text}`),
   ];
   return (
-    <Touchable aria-label={spokenParts.join(', ')} onPress={onPress}>
+    <Touchable aria-label={accessibilityLabelParts.join(', ')} onPress={onPress}>
       {content}
     </Touchable>
   );

@@ -12,7 +12,6 @@ const NOTICE_ICONS = {
   primary: 'checkmark-circle',
   info: 'information-circle',
   warning: 'alert-circle',
-  danger: 'alert-circle',
 } as const;
 
 export type NoticeProps = Readonly<{

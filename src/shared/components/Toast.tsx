@@ -9,8 +9,8 @@ import { TextButton } from './TextButton';
 
 const TOAST_DURATION_MS = 2_500;
 const ACTION_TOAST_DURATION_MS = 8_000;
-/** Clears both the tab bar and a stack screen's action bar. */
-const BOTTOM_BAR_CLEARANCE = sizes.button + spacing.xxl;
+/** Clears the tab bar and a calculator's footer above it. */
+const BOTTOM_BAR_CLEARANCE = sizes.tabBar + sizes.button + spacing.xxl;
 
 type ToastAction = Readonly<{ label: string; onPress: () => void }>;
 type ToastViewProps = Readonly<{ message: string; action?: ToastAction; onHide: () => void }>;

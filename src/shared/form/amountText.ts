@@ -16,7 +16,13 @@ function removeCurrencyMarks(text: string): string {
     .replace(/^(₩|\\|KRW)|(원|KRW)$/gi, '');
 }
 
+/** Detects pasted cells such as "74,350 7,430". A space may only stand in for every group comma. */
+function hasSeveralNumbers(text: string): boolean {
+  return /\d\s+\d/.test(text) && /[,\t\n]|\d\s+(?!\d{3}\b)\d/.test(text.trim());
+}
+
 function normalizeAmountText(text: string): string {
+  if (hasSeveralNumbers(text)) return text;
   const bareText = removeCurrencyMarks(text);
   return bareText.replaceAll(',', DECIMAL_COMMA_PATTERN.test(bareText) ? '.' : '');
 }
@@ -60,7 +66,10 @@ export function toAmountText(amount: number | undefined): string {
   return amount ? formatNumber(amount) : '';
 }
 
-export function hasNonZeroAmount(text: string): boolean {
+/** Describes an optional amount field as "label 1,000원". Returns null unless it is positive. */
+export function describeAmountText(label: string, text: string): string | null {
   const amount = parseAmountText(text);
-  return typeof amount === 'number' && amount > 0;
+  return typeof amount === 'number' && Number.isSafeInteger(amount) && amount > 0
+    ? `${label} ${formatNumber(amount)}원`
+    : null;
 }

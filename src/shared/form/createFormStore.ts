@@ -14,6 +14,10 @@ export type FormState<Values> = Readonly<{
   /** Stable for the store's lifetime, so a memoized field renders only when its own value changes. */
   handlers: FormHandlers<Values>;
   setValues: (changes: Partial<Values>) => void;
+  /** Fills the form from another screen. */
+  replaceValues: (values: Values) => void;
+  /** The screen's key, so that a replaced form starts scrolled to its top. */
+  replacementCount: number;
 }>;
 
 export type FormStore<Values> = StoreApi<FormState<Values>>;
@@ -37,6 +41,14 @@ export function createFormStore<Values extends object>(initialValues: Values): F
 
     const handlers = {} as FormHandlers<Values>;
     for (const name in initialValues) handlers[name] = createHandlers(name);
-    return { values: initialValues, focusedField: null, handlers, setValues };
+    return {
+      values: initialValues,
+      focusedField: null,
+      handlers,
+      setValues,
+      replacementCount: 0,
+      replaceValues: (values) =>
+        set({ values, focusedField: null, replacementCount: get().replacementCount + 1 }),
+    };
   });
 }

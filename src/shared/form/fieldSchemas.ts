@@ -66,6 +66,8 @@ export function createQuantityFieldSchema({
     const isEmpty = text.trim() === '';
     const quantity = isEmpty ? 0 : parseQuantityText(text);
     if (quantity === null) return rejectText(context, rangeMessage, /^[.,]$/.test(text));
+    const typedUnit = /[가-힣]+/.exec(text)?.[0] ?? unit;
+    if (typedUnit !== unit) return rejectText(context, rangeMessage);
     if (quantity < min) return rejectText(context, rangeMessage, isEmpty || min < 1);
     if (quantity > max) return rejectText(context, rangeMessage);
     if (multipleOf && quantity % multipleOf !== 0)

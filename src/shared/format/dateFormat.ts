@@ -10,6 +10,10 @@ export function formatLongDate(date: CalendarDate): string {
   return lightFormat(parseISO(date), 'yyyy년 M월 d일');
 }
 
+export function formatMonthDay(date: CalendarDate): string {
+  return lightFormat(parseISO(date), 'M월 d일');
+}
+
 export function formatDateRange(first: CalendarDate, last: CalendarDate): string {
   return `${formatDate(first)} ~ ${formatDate(last)}`;
 }

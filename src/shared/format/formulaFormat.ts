@@ -8,11 +8,16 @@ const ROUNDING_PHRASES = {
   truncateToTenWon: '10원 미만은 버려서',
   truncateToWon: '1원 미만은 버려서',
   roundHalfUpToWon: '1원 미만은 반올림해서',
-  roundUpToHundredth: '소수 둘째 자리까지 올려서',
+  roundUpToHundredth: '소수 셋째 자리에서 올림해서',
 } as const;
 
 export function formatRateFormula({ base, rate, unrounded }: RatedAmount): string {
   return `${formatWon(base)} × ${formatPercent(rate)} = ${formatWon(unrounded)}`;
+}
+
+/** Writes `excess` as `amount` less its threshold. */
+export function formatExcess(amount: number, excess: number): string {
+  return `(${formatWon(amount)} − ${formatWon(amount - excess)})`;
 }
 
 export function formatMarginalFormula({
@@ -22,8 +27,7 @@ export function formatMarginalFormula({
   rate,
 }: MarginalAmount): string {
   if (lowerBound === 0) return `${formatWon(excess)} × ${formatPercent(rate)}`;
-  const difference = `${formatWon(lowerBound + excess)} − ${formatWon(lowerBound)}`;
-  return `${formatWon(baseAmount)} + (${difference}) × ${formatPercent(rate)}`;
+  return `${formatWon(baseAmount)} + ${formatExcess(lowerBound + excess, excess)} × ${formatPercent(rate)}`;
 }
 
 /** Returns null when rounding changed nothing. */

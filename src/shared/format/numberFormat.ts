@@ -8,10 +8,10 @@ export function groupDigits(digits: string): string {
   return digits.replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-/** Groups digits the Korean way on every device locale, and keeps every decimal. */
-export function formatNumber(value: number | Big): string {
+/** Groups digits the Korean way on every device locale, and by default keeps every decimal. */
+export function formatNumber(value: number | Big, decimalCount?: number): string {
   const decimal = Big(value);
-  const text = decimal.abs().toFixed().replace(/^\d+/, groupDigits);
+  const text = decimal.abs().toFixed(decimalCount).replace(/^\d+/, groupDigits);
   return decimal.lt(0) ? `${MINUS_SIGN}${text}` : text;
 }
 
@@ -22,7 +22,7 @@ export function formatSignedNumber(value: number): string {
 /** Cuts after two decimals and marks the cut, since rounding 29,999.997 up would hide a truncation. */
 export function formatWon(amount: number): string {
   const truncated = Big(amount).round(2, Big.roundDown);
-  return `${formatNumber(truncated)}${truncated.eq(amount) ? '' : '…'}원`;
+  return truncated.eq(amount) ? `${formatNumber(truncated)}원` : `${formatNumber(truncated, 2)}…원`;
 }
 
 export function formatSignedWon(amount: number): string {

@@ -1,6 +1,6 @@
 import { createContext, type ComponentType } from 'react';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { useRequiredContext } from '../state/createStoreContext';
+import { useRequiredContext } from '../state/useRequiredContext';
 
 /** A date picker is open while it is mounted, and ends with one call of `onPick` or `onCancel`. */
 export type DatePickerProps = Readonly<{

@@ -7,7 +7,7 @@ import { severanceWagesSchema } from '@/domain/severance/severanceInput';
 
 // Saved records store these shapes, so an incompatible change needs a storage migration.
 
-const unitSchema = z.enum(['won', 'days', 'hours']);
+const unitSchema = z.enum(['won', 'days']);
 const labelledTextSchema = z.object({ label: z.string(), text: z.string() });
 const formulaStepSchema = z.object({
   label: z.string(),
@@ -22,7 +22,7 @@ const breakdownLineSchema = z.object({
   kind: z.enum(['base', 'deduction', 'addition', 'result', 'note']),
   label: z.string(),
   badge: z
-    .object({ label: z.string(), tone: z.enum(['primary', 'warning', 'danger', 'neutral']) })
+    .object({ label: z.string(), tone: z.enum(['primary', 'warning', 'neutral']) })
     .optional(),
   /** A deduction is positive. Null on a line that has no figure. */
   amount: z.number().nullable(),
@@ -57,7 +57,7 @@ const snapshotBaseSchema = z.object({
 const severanceLeaveInputSchema = z.object({
   primarySection: z.enum(['severance', 'leave']),
   employment: employmentSchema,
-  /** Each is null when its half of the form was incomplete. */
+  /** Each is null when its section of the form was incomplete. */
   wages: severanceWagesSchema.nullable(),
   leaveOptions: leaveOptionsSchema.nullable(),
 });

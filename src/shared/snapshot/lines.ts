@@ -1,7 +1,5 @@
-import type { RatedAmount } from '@/domain/withholding';
 import { compactList, type OptionalItem } from '../compactList';
-import { describeRounding, formatRateFormula } from '../format/formulaFormat';
-import { formatNumber, formatPercent, formatSignedNumber } from '../format/numberFormat';
+import { formatNumber, formatSignedNumber } from '../format/numberFormat';
 import type { BreakdownLine, Unit } from './calculationSnapshot';
 
 /** A line as a builder writes it: not yet numbered, and with conditional explanations. */
@@ -14,7 +12,7 @@ export type LineSection = Readonly<{ title: string; lines: readonly BreakdownLin
 export const MAIN_SECTION_TITLE = '한 줄씩 보기';
 export const NOTES_SECTION_TITLE = '알아 두세요';
 export const ESTIMATE_BADGE = { label: '추정', tone: 'warning' } as const;
-export const UNIT_LABELS: Readonly<Record<Unit, string>> = { won: '원', days: '일', hours: '시간' };
+export const UNIT_LABELS: Readonly<Record<Unit, string>> = { won: '원', days: '일' };
 
 export function assembleLines(sections: readonly SectionDraft[]): BreakdownLine[] {
   return sections
@@ -49,20 +47,4 @@ export function formatLineAmount({
 
 export function buildNoteLine(note: Omit<LineDraft, 'kind' | 'amount'>): LineDraft {
   return { ...note, kind: 'note', amount: null };
-}
-
-export function buildLocalIncomeTaxLine(tax: RatedAmount, badge: LineDraft['badge']): LineDraft {
-  return {
-    id: 'localIncomeTax',
-    kind: 'deduction',
-    label: '지방소득세',
-    badge,
-    amount: tax.amount,
-    formula: formatRateFormula(tax),
-    explanations: [
-      describeRounding(tax, 'truncateToTenWon'),
-      `소득세의 ${formatPercent(tax.rate)}를 지방자치단체에 내요.`,
-    ],
-    legalReference: '지방세법 제103조의13',
-  };
 }

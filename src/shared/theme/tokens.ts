@@ -14,7 +14,7 @@ const lightColors = {
   border: '#E3E8E6',
   track: '#E5E9E8',
   thumb: '#FFFFFF',
-  switchTrack: '#C9D1CD',
+  inactive: '#C9D1CD',
   text: '#16201B',
   textSecondary: '#5A6660',
   placeholder: '#66726C',
@@ -47,7 +47,7 @@ const darkColors: Colors = {
   border: '#2B3531',
   track: '#242D29',
   thumb: '#3A4641',
-  switchTrack: '#46534D',
+  inactive: '#46534D',
   text: '#EDF2EF',
   textSecondary: '#A3AFA9',
   placeholder: '#8C9892',
@@ -78,7 +78,6 @@ export const tones = {
   primary: { foreground: 'primary', background: 'primarySubtle' },
   info: { foreground: 'info', background: 'infoSubtle' },
   warning: { foreground: 'warning', background: 'warningSubtle' },
-  danger: { foreground: 'danger', background: 'dangerSubtle' },
   neutral: { foreground: 'textSecondary', background: 'field' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
@@ -108,7 +107,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const radius = {
   badge: 6,
   field: 12,

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NameSheet } from '@/features/saved/NameSheet';
@@ -11,6 +11,8 @@ import { useShowToast } from '@/shared/components/Toast';
 import { usePlatformServices } from '@/shared/platform/platformServices';
 import type { CalculationSnapshot } from '@/shared/snapshot/calculationSnapshot';
 import { buildShareText } from '../buildShareText';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 type Props = Readonly<{ snapshot: CalculationSnapshot }>;
 
@@ -34,6 +36,17 @@ export function BreakdownActions({
   const saveRecord = useSavedList((state) => state.saveRecord);
   const showToast = useShowToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closedAtRef = useRef(-Infinity);
+
+  function openSheet(): void {
+    // The second tap of a double tap in the sheet lands on the button underneath.
+    if (performance.now() - closedAtRef.current > DOUBLE_TAP_INTERVAL_MS) setIsSheetOpen(true);
+  }
+
+  function closeSheet(): void {
+    closedAtRef.current = performance.now();
+    setIsSheetOpen(false);
+  }
 
   function shareSnapshot(): void {
     shareText(buildShareText(snapshot)).catch(() =>
@@ -51,12 +64,7 @@ export function BreakdownActions({
           onPress={shareSnapshot}
           style={styles.share}
         />
-        <Button
-          label={saveLabel}
-          icon="bookmark-outline"
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.save}
-        />
+        <Button label={saveLabel} icon="bookmark-outline" onPress={openSheet} style={styles.save} />
       </ActionBar>
       {isSheetOpen && (
         <NameSheet
@@ -64,7 +72,7 @@ export function BreakdownActions({
           initialName={snapshot.description}
           successMessage="저장했어요"
           onSubmit={(name) => saveRecord(name, snapshot)}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -31,7 +31,7 @@ export function Comparison({ first, second }: ComparedPair): ReactElement {
       {!usesCurrentRates && first.rateYear !== second.rateYear && (
         <Notice
           tone="warning"
-          message={`요율 연도가 ${first.rateYear}년과 ${second.rateYear}년으로 달라요.`}
+          message={`두 계산의 요율 연도가 달라요 (${first.rateYear}년, ${second.rateYear}년).`}
           action={{ label: '현재 요율로 보기', onPress: () => setUsesCurrentRates(true) }}
         />
       )}

@@ -39,7 +39,7 @@ export function ComparisonTable(pair: ComparedPair): ReactElement {
               key={index}
               variant="caption"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
               style={[styles.cell, styles.header]}
             >
               {header}
@@ -53,6 +53,11 @@ export function ComparisonTable(pair: ComparedPair): ReactElement {
           <TableRow row={row} headers={headers} layout={layout} />
         </Fragment>
       ))}
+      {isAnnual && (
+        <AppText variant="caption" color="textSecondary">
+          1년 금액은 한 달 금액의 12배예요.
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -77,7 +82,7 @@ function LabelColumn({ children }: Readonly<{ children?: ReactNode }>): ReactEle
 
 function TableRow({ row, headers, layout }: RowProps): ReactElement {
   const variant = isTotalRow(row) ? 'captionStrong' : 'caption';
-  const spokenCells = row.cells.map((cell, index) => `${headers[index]} ${cell}원`);
+  const accessibilityLabelParts = row.cells.map((cell, index) => `${headers[index]} ${cell}원`);
   const label = (
     <AppText
       variant={layout === 'inline' ? variant : 'captionStrong'}
@@ -99,7 +104,11 @@ function TableRow({ row, headers, layout }: RowProps): ReactElement {
   ));
 
   return (
-    <View accessible aria-label={[row.label, ...spokenCells].join(', ')} style={styles.row}>
+    <View
+      accessible
+      aria-label={[row.label, ...accessibilityLabelParts].join(', ')}
+      style={styles.row}
+    >
       {layout !== 'inline' && label}
       {layout === 'list' ? (
         cells.map((cell, index) => (

@@ -55,13 +55,13 @@ export function RecordPicker({ label, records, selected, onSelect }: Props): Rea
         style={styles.picker}
       >
         <View style={styles.nameRow}>
-          <AppText variant="label" numberOfLines={2} style={styles.name}>
+          <AppText variant="detailStrong" numberOfLines={2} style={styles.name}>
             {selected.name}
           </AppText>
           <Icon name="chevron-down" size={16} />
         </View>
         <AppText variant="caption" color="textSecondary">
-          {selected.description}
+          {selected.name === selected.description ? selected.summary.basis : selected.description}
         </AppText>
       </Touchable>
       {isSheetOpen && (
@@ -78,7 +78,14 @@ export function RecordPicker({ label, records, selected, onSelect }: Props): Rea
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  picker: { flex: 1, padding: 14, borderRadius: radius.card, backgroundColor: colors.surface },
+  picker: {
+    flex: 1,
+    paddingVertical: 14,
+    paddingLeft: 14,
+    paddingRight: 10,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flex: 1 },
   option: {

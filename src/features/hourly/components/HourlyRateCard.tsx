@@ -9,8 +9,8 @@ import type { TextFieldBinding } from '@/shared/form/bindForm';
 import { formatKoreanWon } from '@/shared/format/numberFormat';
 import { describeMinimumWageShortfall } from '../hourlyLabels';
 
-/** A focused rate with fewer than four digits is still being typed. */
-const MIN_COMPLETE_RATE = 1_000;
+/** A focused rate under this is still being typed. */
+const MIN_COMPLETE_RATE = 5_000;
 
 type Props = TextFieldBinding &
   Readonly<{ rate: number | undefined; rateSet: RateSet; isFocused: boolean }>;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HourlyResult } from '@/domain/hourly/calculateHourlyPay';
+import { calculatePayAfterProbation, type HourlyResult } from '@/domain/hourly/calculateHourlyPay';
 import type { HourlyInput } from '@/domain/hourly/hourlyInput';
 import type { RateSet } from '@/domain/rates/rateSet';
 import { WEEKS_PER_MONTH } from '@/domain/workingHours';
@@ -9,11 +9,11 @@ import { AppText } from '@/shared/components/AppText';
 import { Card, Divider } from '@/shared/components/Card';
 import { SwitchField } from '@/shared/components/fields/SwitchField';
 import { LinkRow } from '@/shared/components/LinkRow';
+import { Notice } from '@/shared/components/Notice';
 import { ValueRow } from '@/shared/components/ValueRow';
 import type { ChoiceBinding } from '@/shared/form/bindForm';
 import { formatHours, formatSignedWon, formatWon } from '@/shared/format/numberFormat';
 import { spacing } from '@/shared/theme/tokens';
-import { calculatePayAfterProbation } from '../buildHourlySnapshot';
 import { describeHolidayIneligibility, getHolidayBadge } from '../hourlyLabels';
 import { useSendToNetPay } from '../useSendToNetPay';
 
@@ -21,10 +21,15 @@ type Props = Readonly<{
   input: HourlyInput;
   result: HourlyResult;
   rateSet: RateSet;
-  workplaceSize: ChoiceBinding<boolean>;
+  fiveOrMoreEmployeesBinding: ChoiceBinding<boolean>;
 }>;
 
-export function HourlyResultCard({ input, result, rateSet, workplaceSize }: Props): ReactElement {
+export function HourlyResultCard({
+  input,
+  result,
+  rateSet,
+  fiveOrMoreEmployeesBinding,
+}: Props): ReactElement {
   const sendToNetPay = useSendToNetPay(result);
   const premiumHours = compactList([
     result.overtimeHours > 0 && `연장 ${formatHours(result.overtimeHours)}`,
@@ -64,13 +69,19 @@ export function HourlyResultCard({ input, result, rateSet, workplaceSize }: Prop
           value={formatWon(calculatePayAfterProbation(input, rateSet))}
         />
       )}
+      {result.isBelowMinimumWageOnProbation && (
+        <Notice
+          tone="warning"
+          message="계약이 1년 미만이거나 단순노무(배달, 청소 등)라면 수습이어도 최저임금을 다 받아야 해요."
+        />
+      )}
       {premiumHours.length > 0 && (
         <>
           <Divider />
           <SwitchField
             label="5인 이상 사업장"
             caption={`5인 이상이면 ${premiumHours.join(', ')}에 매주 ${formatWon(result.details.overtimeNightPremium.amount)}을 더 받아요.`}
-            {...workplaceSize}
+            {...fiveOrMoreEmployeesBinding}
           />
         </>
       )}

@@ -14,7 +14,7 @@ export const RateYearChip = memo(function RateYearChip({ rateSet, onChange }: Pr
     <RateBasisChip
       label={`${rateSet.year}년 기준`}
       sheetTitle="최저임금 기준 연도"
-      description="요율을 받아 둔 해 중에서 고를 수 있어요."
+      description="새해 요율을 받으면 연도를 고를 수 있어요."
       renderOptions={(closeSheet) => (
         <>
           <RateYearControl value={rateSet.year} onChange={onChange} />

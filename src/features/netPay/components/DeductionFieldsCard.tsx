@@ -15,7 +15,7 @@ export function DeductionFieldsCard({ form, rates }: Props): ReactElement {
     <Card>
       <InlineAmountField
         label="월 비과세액"
-        caption={`식대는 ${formatKoreanWon(rates.mealAllowanceLimit)}까지`}
+        caption={`식대 ${formatKoreanWon(rates.mealAllowanceLimit)}까지`}
         {...form.bindText('nonTaxable')}
       />
       <StepperField
@@ -26,7 +26,7 @@ export function DeductionFieldsCard({ form, rates }: Props): ReactElement {
       />
       <StepperField
         label="자녀"
-        caption="8세 이상 20세 이하"
+        caption="8세부터 20세까지"
         range={CHILDREN_RANGE}
         {...form.bindText('children')}
       />

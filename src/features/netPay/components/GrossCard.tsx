@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { MAX_AMOUNT } from '@/domain/limits';
 import { calculateMonthlyGross } from '@/domain/netPay/calculateMonthlyGross';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -8,7 +9,7 @@ import { Chip } from '@/shared/components/Chip';
 import { LargeAmountField } from '@/shared/components/fields/LargeAmountField';
 import { SegmentedControl } from '@/shared/components/fields/SegmentedControl';
 import { WrappingRow } from '@/shared/components/WrappingRow';
-import { toAmountText } from '@/shared/form/amountText';
+import { parseAmountText, toAmountText } from '@/shared/form/amountText';
 import type { BoundForm, ChoiceBinding } from '@/shared/form/bindForm';
 import { formatKoreanNumber, formatKoreanWon } from '@/shared/format/numberFormat';
 import { spacing } from '@/shared/theme/tokens';
@@ -18,7 +19,7 @@ import { isLikelyInTenThousands, UnitSuggestionChip } from './UnitSuggestionChip
 
 const PERIODS = ['monthly', 'annual'] as const;
 const INCREMENTS = {
-  monthly: [1_000_000, 100_000, 10_000],
+  monthly: [1_000_000, 500_000, 100_000],
   annual: [10_000_000, 1_000_000, 100_000],
 };
 
@@ -27,7 +28,10 @@ type Props = Readonly<{ form: BoundForm<NetPayFormValues>; gross: number | undef
 export function GrossCard({ form, gross }: Props): ReactElement {
   const { values } = form;
   const setGross = (amount: number): void => form.setValues({ gross: toAmountText(amount) });
-  const addToGross = useLatestCallback((increment: number) => setGross((gross ?? 0) + increment));
+  const addToGross = useLatestCallback((increment: number) => {
+    const amount = parseAmountText(values.gross.trim() || '0');
+    if (typeof amount === 'number' && amount <= MAX_AMOUNT) setGross(amount + increment);
+  });
 
   return (
     <Card style={styles.card}>

@@ -13,7 +13,7 @@ const MONTHS = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => index + 1);
 type Props = Readonly<{
   year: number;
   month: number;
-  onChange: (payDate: NetPayFormValues['payDate']) => void;
+  onChange: (payYearMonth: NetPayFormValues['payYearMonth']) => void;
 }>;
 
 export const PayMonthChip = memo(function PayMonthChip({

@@ -66,9 +66,9 @@ function RequiredGrossForm({
 
   const fillForm = useLatestCallback(() => {
     if (!result) return;
-    const staysAnnual = period === 'annual' && result.annualGross <= MAX_AMOUNT;
+    const shouldKeepAnnualPeriod = period === 'annual' && result.annualGross <= MAX_AMOUNT;
     setNetPayValues(
-      staysAnnual
+      shouldKeepAnnualPeriod
         ? { gross: toAmountText(result.annualGross) }
         : { period: 'monthly', gross: toAmountText(result.monthlyGross) },
     );

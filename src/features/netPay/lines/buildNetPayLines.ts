@@ -4,10 +4,10 @@ import type { NetPayInput } from '@/domain/netPay/netPayInput';
 import { compactList } from '@/shared/compactList';
 import { describeRounding } from '@/shared/format/formulaFormat';
 import { formatWon } from '@/shared/format/numberFormat';
+import { buildLocalIncomeTaxLine } from '@/shared/snapshot/buildLocalIncomeTaxLine';
 import type { BreakdownLine } from '@/shared/snapshot/calculationSnapshot';
 import {
   assembleLines,
-  buildLocalIncomeTaxLine,
   buildNoteLine,
   MAIN_SECTION_TITLE,
   NOTES_SECTION_TITLE,
@@ -20,7 +20,7 @@ import { buildPremiumLines } from './buildPremiumLines';
 const FREELANCE_NOTE = buildNoteLine({
   id: 'freelanceNote',
   label: '보험료와 5월 세금 신고는 따로예요',
-  formula: '이 금액에는 보험료가 빠져 있지 않아요',
+  formula: '보험료를 아직 빼지 않은 금액이에요',
   explanations: [FREELANCE_CAVEAT, '신고 결과에 따라 미리 뗀 세금을 돌려받거나 더 내요.'],
 });
 

@@ -3,7 +3,7 @@ import type { HighPayTax, TableCell } from '@/domain/netPay/calculateTableTax';
 import type { NetPayInput } from '@/domain/netPay/netPayInput';
 import type { RateSet } from '@/domain/rates/rateSet';
 import { compactList } from '@/shared/compactList';
-import { formatMarginalFormula } from '@/shared/format/formulaFormat';
+import { formatExcess, formatMarginalFormula } from '@/shared/format/formulaFormat';
 import { formatPercent, formatSignedWon, formatWon } from '@/shared/format/numberFormat';
 import type { FormulaStep } from '@/shared/snapshot/calculationSnapshot';
 
@@ -21,10 +21,18 @@ export function buildTableTaxSteps(
     highPayTax && buildHighPayStep(highPayTax, rates),
     input.children > 0 && {
       label: '자녀 세액공제',
-      formula: `자녀 ${input.children}명${isChildCreditCapped ? ', 세금이 0원이 될 때까지만 빼요' : ''}`,
-      result: formatWon(-tax.childCredit),
+      formula: `${formatChildCredit(input.children, rates)}${isChildCreditCapped ? ', 세금이 0원이 될 때까지만 빼요' : ''}`,
+      result: formatWon(tax.taxAfterChildCredit - tax.tableTax.amount),
     },
   ]);
+}
+
+function formatChildCredit(childCount: number, rates: RateSet): string {
+  const [oneChild, twoChildren, eachFurtherChild] = rates.childCredit;
+  if (childCount === 1) return `자녀 1명 ${formatWon(oneChild)}`;
+  const furtherCredit =
+    childCount > 2 ? ` + ${formatWon(eachFurtherChild)} × ${childCount - 2}명` : '';
+  return `자녀 2명 ${formatWon(twoChildren)}${furtherCredit}`;
 }
 
 function buildTaxBaseSteps(cell: TableCell, dependents: number, rates: RateSet): FormulaStep[] {
@@ -71,8 +79,9 @@ function formatSpecialDeduction({ annualPay, specialDeduction }: TableCell): str
   const { baseAmount, rate, reduction, addition } = specialDeduction;
   return compactList([
     `${formatWon(baseAmount)} + ${formatWon(annualPay)} × ${formatPercent(rate)}`,
-    reduction && `− ${formatWon(reduction.excess)} × ${formatPercent(reduction.rate)}`,
-    addition && `+ ${formatWon(addition.excess)} × ${formatPercent(addition.rate)}`,
+    reduction &&
+      `− ${formatExcess(annualPay, reduction.excess)} × ${formatPercent(reduction.rate)}`,
+    addition && `+ ${formatExcess(annualPay, addition.excess)} × ${formatPercent(addition.rate)}`,
   ]).join(' ');
 }
 
@@ -108,13 +117,13 @@ function buildHighPayStep(
   rates: RateSet,
 ): FormulaStep {
   const factors = compactList([
-    `(${formatWon(lowerBound + excess)} − ${formatWon(lowerBound)})`,
+    formatExcess(lowerBound + excess, excess),
     factor !== 1 && formatPercent(factor),
     formatPercent(rate),
   ]);
   return {
     label: `${formatWon(rates.withholdingTable.maxPay)} 초과분`,
-    formula: `${formatWon(baseTax)} + ${factors.join(' × ')}, 10원 미만 버림`,
+    formula: `${formatWon(lowerBound)} 초과 구간의 기본 ${formatWon(baseTax)} + ${factors.join(' × ')}, 10원 미만 버림`,
     result: formatSignedWon(amount),
   };
 }

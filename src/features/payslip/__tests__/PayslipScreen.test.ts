@@ -74,3 +74,15 @@ test('going back keeps what was typed', async () => {
 
   expect(screen.getByLabelText('국민연금')).toHaveDisplayValue('147,250');
 });
+
+test('a matching line rules out a cause that would change it', () => {
+  fillFields({ 건강보험: '118630', 국민연금: '166250' });
+
+  expect(screen.getByText('기준소득월액이 3,500,000원이면 이 금액이 나와요.')).toBeOnTheScreen();
+});
+
+test('an empty long-term care line follows a typed health premium of 0', () => {
+  fillFields({ 건강보험: '0', 실지급액: '3200510' });
+
+  expect(screen.getByText('실지급액이 공제 내역과 맞아요.')).toBeOnTheScreen();
+});

@@ -42,7 +42,7 @@ export function ReconciliationCard({ form, monthlyGross, reconciliation }: Props
           </AppText>
           <AppText variant="detail">{`${formatWon(monthlyGross)} − 공제 ${formatWon(reconciliation.totalDeduction)} = ${formatWon(reconciliation.expectedPaidAmount)}`}</AppText>
           <AppText variant="detail" color="textSecondary">
-            비워 둔 공제는 계산한 금액으로 셌어요.
+            비워 둔 칸에는 계산한 금액을 썼어요.
             {reconciliation.unexplainedAmount !== 0 &&
               ' 다른 공제나 수당이 있는지 급여 담당자에게 물어보세요.'}
           </AppText>
@@ -54,7 +54,5 @@ export function ReconciliationCard({ form, monthlyGross, reconciliation }: Props
 
 function describeUnexplainedAmount({ unexplainedAmount }: Reconciliation): string {
   if (unexplainedAmount === 0) return '실지급액이 공제 내역과 맞아요.';
-  return unexplainedAmount > 0
-    ? `공제 내역에 없는 ${formatWon(unexplainedAmount)}이 덜 들어왔어요.`
-    : `공제 내역으로 계산한 것보다 ${formatWon(-unexplainedAmount)}이 더 들어왔어요.`;
+  return `실지급액이 계산보다 ${formatWon(Math.abs(unexplainedAmount))} ${unexplainedAmount > 0 ? '적어요' : '많아요'}.`;
 }

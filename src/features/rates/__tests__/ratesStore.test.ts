@@ -105,10 +105,10 @@ test('concurrent checks share one request', async () => {
   expect(fetchRates).toHaveBeenCalledTimes(1);
 });
 
-test('a cancelled check stores nothing', async () => {
-  const { checkRates, cancelCheck } = (await launchStore()).getState();
+test('a response after stopChecks stores nothing', async () => {
+  const { checkRates, stopChecks } = (await launchStore()).getState();
   fetchRates.mockResolvedValue(createFileResponse(rateSet2027));
-  await Promise.all([checkRates(), cancelCheck()]);
+  await Promise.all([checkRates(), stopChecks()]);
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

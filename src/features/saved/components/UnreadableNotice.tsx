@@ -9,7 +9,7 @@ export function UnreadableNotice(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      message={`계산 ${unreadableCount}개를 열 수 없어요. 지우지 않았으니 앱을 업데이트하면 열릴 수 있어요.`}
+      message={`계산 ${unreadableCount}개를 열 수 없어요. 기록은 그대로 있어요. 앱을 업데이트해 보세요.`}
       action={{ label: '다시 시도', onPress: loadRecords }}
     />
   );

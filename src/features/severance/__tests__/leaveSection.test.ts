@@ -98,3 +98,9 @@ test.each([
 
   expect(headings.map(({ props }) => props.children)).toEqual(expected);
 });
+
+test('used leave typed in hours is not read as days', () => {
+  fillFields({ '사용한 연차': '4시간' });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('0일부터 99일까지 숫자로 넣어 주세요');
+});

@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { fillFields, getButton, openTab, pressButton, typeText } from '../../../../test/actions';
+import {
+  fillFields,
+  getButton,
+  openTab,
+  pressButton,
+  resumeApp,
+  typeText,
+} from '../../../../test/actions';
 import { renderApp } from '../../../../test/renderApp';
 
 const EXAMPLE_FIELDS = {
@@ -19,6 +26,12 @@ test('the last day defaults to today', () => {
   expect(screen.getByLabelText('마지막 근무일')).toHaveDisplayValue('2027.01.09');
 });
 
+test('an unedited last day follows the calendar', async () => {
+  await resumeApp('2027-01-12T08:00');
+
+  expect(screen.getByLabelText('마지막 근무일')).toHaveDisplayValue('2027.01.12');
+});
+
 test('a half-typed date shows no error', () => {
   typeText('입사일', '20210');
 
@@ -31,7 +44,8 @@ test.each([
   [{ 입사일: '20261231' }, /입사일보다 뒤/],
   [{ '제외 기간': '92' }, /쉬기 전 3개월이 기준/],
 ])('%j shows an inline error', (fields, expected) => {
-  fillFields({ ...EXAMPLE_FIELDS, ...fields });
+  fillFields(EXAMPLE_FIELDS);
+  fillFields(fields);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
 });
@@ -43,7 +57,8 @@ test.each([
   ['the qualifying date under one year', { 입사일: '20260307' }, '2027년 3월 6일'],
   ['its own card under 15 hours', { '주 근무시간': '14' }, '주 15시간 미만은 퇴직금이 없어요'],
 ])('the form shows %s', (_title, fields, expected) => {
-  fillFields({ ...EXAMPLE_FIELDS, ...fields });
+  fillFields(EXAMPLE_FIELDS);
+  fillFields(fields);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
@@ -55,7 +70,8 @@ test.each([
   ['퇴직소득세는 계산하지 않았어요', { '마지막 근무일': '20221230' }],
   ['5인 미만 사업장이면 더 적을 수 있어요', { 입사일: '20121231' }],
 ])('Breakdown has the line "%s" for %j', async (expected, fields) => {
-  fillFields({ ...EXAMPLE_FIELDS, ...fields });
+  fillFields(EXAMPLE_FIELDS);
+  fillFields(fields);
   await pressButton('계산하기');
 
   expect(getButton(expected)).toBeOnTheScreen();

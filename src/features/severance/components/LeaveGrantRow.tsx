@@ -93,7 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flex: 1, columnGap: 5 },
   label: { minWidth: 54 },
   date: { minWidth: 70 },
-  bar: { height: 8, borderRadius: radius.pill, backgroundColor: colors.border },
+  bar: { height: 8, borderRadius: radius.pill, backgroundColor: colors.inactive },
   currentBar: { backgroundColor: colors.primary },
   amount: { marginLeft: 'auto', alignItems: 'flex-end' },
 }));

@@ -7,6 +7,7 @@ import { StepperField } from '@/shared/components/fields/StepperField';
 import { Notice } from '@/shared/components/Notice';
 import { ValueRow } from '@/shared/components/ValueRow';
 import type { BoundForm } from '@/shared/form/bindForm';
+import { formatMonthDay } from '@/shared/format/dateFormat';
 import { formatDays, formatWon } from '@/shared/format/numberFormat';
 import {
   describeNearIncrease,
@@ -23,12 +24,12 @@ import { StatusCard } from './StatusCard';
 
 type Props = Readonly<{
   form: BoundForm<SeveranceFormValues>;
-  period: Employment | null;
+  employment: Employment | null;
   result: LeaveResult | null;
 }>;
 
-export function LeaveSection({ form, period, result }: Props): ReactElement {
-  if (!period) {
+export function LeaveSection({ form, employment, result }: Props): ReactElement {
+  if (!employment) {
     return (
       <StatusCard
         icon="calendar"
@@ -38,7 +39,7 @@ export function LeaveSection({ form, period, result }: Props): ReactElement {
       />
     );
   }
-  if (!hasQualifyingHours(period)) {
+  if (!hasQualifyingHours(employment)) {
     return (
       <StatusCard
         icon="time"
@@ -55,7 +56,7 @@ export function LeaveSection({ form, period, result }: Props): ReactElement {
       <Card>
         <StepperField
           label="사용한 연차"
-          caption={result ? `이번에 생긴 ${formatDays(result.unexpiredDays)} 중` : '반차는 0.5일'}
+          caption={describeUsableDays(result)}
           range={USED_LEAVE_RANGE}
           {...form.bindText('usedLeaveDays')}
         />
@@ -63,9 +64,9 @@ export function LeaveSection({ form, period, result }: Props): ReactElement {
       {overuse && <Notice tone="warning" message={overuse} />}
       {nearIncrease && <Notice message={nearIncrease} />}
       <LeaveTable
-        start={period.start}
-        end={period.end}
-        weeklyHours={period.weeklyHours}
+        start={employment.start}
+        end={employment.end}
+        weeklyHours={employment.weeklyHours}
         leaveBasis={form.values.leaveBasis}
       />
       <LeaveBasisCard result={result} {...form.bindChoice('leaveBasis')} />
@@ -91,9 +92,20 @@ export function LeaveSection({ form, period, result }: Props): ReactElement {
                 isResult
               />
             )}
+            {result.unexpiredDays < result.totalGrantedDays && (
+              <AppText variant="caption" color="textSecondary">
+                기한이 지난 연차는 넣지 않았어요. 못 쓴 날이 있다면 수당을 따로 받을 수 있어요.
+              </AppText>
+            )}
           </>
         )}
       </Card>
     </>
   );
+}
+
+function describeUsableDays(result: LeaveResult | null): string {
+  const firstGrant = result?.unexpiredGrants[0];
+  if (!firstGrant) return '반차는 0.5일';
+  return `${formatMonthDay(firstGrant.date)}부터 생긴 ${formatDays(result.unexpiredDays)} 중`;
 }

@@ -16,7 +16,7 @@ import { LeaveGrantRow } from './LeaveGrantRow';
 /** A longer table shows only its last rows at first, which keeps the current one on screen. */
 const MAX_UNCOLLAPSED_ROWS = 7;
 const COLLAPSED_ROW_COUNT = 4;
-/** On a narrower screen, or with larger text, the bars give their room to the text. */
+/** Bars are hidden on a screen narrower than this × `fontScale`. */
 const MIN_WIDTH_FOR_BAR = 390;
 
 type Props = Employment & Readonly<{ leaveBasis: LeaveBasis }>;

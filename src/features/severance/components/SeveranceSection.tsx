@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { EligibleSeverance } from '@/domain/severance/calculateSeverance';
 import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
 import { ValueRow } from '@/shared/components/ValueRow';
 import type { BoundForm } from '@/shared/form/bindForm';
 import { formatDays, formatWon } from '@/shared/format/numberFormat';
@@ -10,6 +11,9 @@ import type { SeveranceFormValues } from '../severanceForm';
 import { QualifyingProgress } from './QualifyingProgress';
 import { StatusCard } from './StatusCard';
 import { WagesCard } from './WagesCard';
+
+/** On a flat salary, the ordinary daily wage is under 1.2 times the average one. */
+const MAX_PLAUSIBLE_WAGE_RATIO = 2;
 
 type Props = Readonly<{
   form: BoundForm<SeveranceFormValues>;
@@ -45,6 +49,12 @@ export function SeveranceSection({
   return (
     <>
       <WagesCard form={form} wageWindow={wageWindow} />
+      {result && result.appliedDailyWage > result.averageDailyWage * MAX_PLAUSIBLE_WAGE_RATIO && (
+        <Notice
+          tone="warning"
+          message="통상임금이 평균임금보다 훨씬 많아요. 임금은 3개월 합계를, 통상임금은 한 달 금액을 넣었는지 확인해 주세요."
+        />
+      )}
       {eligibility && (
         <Card>
           <ValueRow label="재직일수" value={formatDays(eligibility.serviceDays)} />

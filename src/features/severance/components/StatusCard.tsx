@@ -14,7 +14,7 @@ type Props = Readonly<{
   children?: ReactNode;
 }>;
 
-/** Takes the place of a half's fields when there is nothing to calculate. */
+/** Replaces a section's fields when there is nothing to calculate. */
 export function StatusCard({
   icon,
   tone = 'warning',

@@ -127,14 +127,15 @@ function buildUsedDaysLine({ usedDays }: LeaveResult): LineDraft {
 }
 
 function buildRemainingDaysLine(result: LeaveResult): LineDraft {
-  const { availableDays, usedDays, remainingDays, overusedDays } = result;
+  const { unexpiredDays, adjustmentDays, usedDays, remainingDays, overusedDays } = result;
+  const adjustment = adjustmentDays > 0 ? ` + ${formatDays(adjustmentDays)}` : '';
   return {
     id: 'remainingDays',
     kind: 'result',
     label: '남은 연차',
     amount: remainingDays,
     unit: 'days',
-    formula: `${formatDays(availableDays)} − ${formatDays(usedDays)} = ${formatDays(remainingDays - overusedDays)}`,
+    formula: `${formatDays(unexpiredDays)}${adjustment} − ${formatDays(usedDays)} = ${formatDays(remainingDays - overusedDays)}`,
     explanations: [
       describeOveruse(result) ?? '마지막 근무일에 남아 있는 연차예요.',
       describeLeaveHours(remainingDays, result),

@@ -4,13 +4,9 @@ import type { EligibleSeverance } from '@/domain/severance/calculateSeverance';
 import { formatLongDate } from '@/shared/format/dateFormat';
 import { describeTaxRounding, formatMarginalFormula } from '@/shared/format/formulaFormat';
 import { formatWon } from '@/shared/format/numberFormat';
+import { buildLocalIncomeTaxLine } from '@/shared/snapshot/buildLocalIncomeTaxLine';
 import type { FormulaStep } from '@/shared/snapshot/calculationSnapshot';
-import {
-  buildLocalIncomeTaxLine,
-  buildNoteLine,
-  ESTIMATE_BADGE,
-  type LineDraft,
-} from '@/shared/snapshot/lines';
+import { buildNoteLine, ESTIMATE_BADGE, type LineDraft } from '@/shared/snapshot/lines';
 
 const LEGAL_REFERENCE = '소득세법 제48조, 제55조';
 

@@ -18,7 +18,7 @@ import { buildRetirementTaxLines } from './buildRetirementTaxLines';
 export const APPLIED_BADGE = { label: '적용', tone: 'primary' } as const;
 
 export const MISSING_ORDINARY_WAGE =
-  '월 통상임금을 넣지 않아 평균임금으로만 계산했어요. 매달 같은 월급을 받는다면 통상임금 쪽이 더 커서 퇴직금이 늘어요.';
+  '월 통상임금을 넣지 않아 평균임금으로만 계산했어요. 통상임금을 넣으면 퇴직금이 늘 수 있어요.';
 
 export function buildSeveranceLines(
   input: SeveranceInput,
@@ -72,7 +72,7 @@ function buildServiceDaysLine({ start, end }: Employment, { serviceDays }: Eligi
     amount: serviceDays,
     unit: 'days',
     formula: `${formatDateRange(start, end)} = ${formatDays(serviceDays)}`,
-    explanations: ['입사일과 마지막 근무일을 모두 세요. 퇴직일은 마지막 근무일의 다음 날이에요.'],
+    explanations: ['입사일과 마지막 근무일도 포함해요. 퇴직일은 마지막 근무일의 다음 날이에요.'],
     legalReference: '근로자퇴직급여 보장법 제4조',
   };
 }

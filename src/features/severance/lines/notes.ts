@@ -48,7 +48,7 @@ export function buildSmallWorkplaceNote({ start }: Employment): LineDraft | null
   return buildNoteLine({
     id: 'smallWorkplaceNote',
     label: '5인 미만 사업장이면 더 적을 수 있어요',
-    formula: '2010년 11월까지는 없고, 2012년까지는 절반이에요',
+    formula: '2010년 11월까지 일한 기간은 퇴직금이 없고, 그 뒤 2012년까지는 절반이에요',
     explanations: [
       '직원이 5명보다 적은 곳은 2013년부터 퇴직금이 모두 쌓여요. 이 계산은 5인 이상 기준이에요.',
     ],

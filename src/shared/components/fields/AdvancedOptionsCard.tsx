@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Card, Divider } from '../Card';
@@ -64,7 +64,10 @@ const CardHeader = memo(function CardHeader({
       aria-label="상세 조건"
       accessibilityHint={caption}
       aria-expanded={isExpanded}
-      onPress={() => onToggle(!isExpanded)}
+      onPress={() => {
+        Keyboard.dismiss();
+        onToggle(!isExpanded);
+      }}
       style={styles.header}
     >
       <View style={styles.title}>

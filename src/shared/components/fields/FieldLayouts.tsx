@@ -6,7 +6,7 @@ import { RowLabel, type RowLabelProps } from '../RowLabel';
 import { WrappingRow } from '../WrappingRow';
 import { FieldError } from './FieldError';
 
-const MIN_LABEL_WIDTH = 88;
+const MIN_LABEL_WIDTH = 80;
 
 type LayoutProps = Readonly<{
   label: string;

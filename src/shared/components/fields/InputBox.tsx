@@ -44,7 +44,7 @@ export function InputBox({
           {unit}
         </AppText>
       )}
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -62,5 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   input: { flex: 1, paddingLeft: spacing.md },
+  trailing: { marginLeft: -6 },
   unit: { paddingLeft: spacing.xs, paddingRight: spacing.md },
 }));

@@ -7,19 +7,19 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { WrappingRow } from '../WrappingRow';
-import { getAmountInputProps, getAmountReadback } from './amountInputProps';
+import { getAmountInputProps } from './amountInputProps';
 import { AppTextInput } from './AppTextInput';
 import { FieldAlert, FieldError } from './FieldError';
 
 /** Longer text drops to the title size, so that the largest amount fits a 320-point screen. */
-const MAX_FULL_SIZE_LENGTH = 10;
+const MAX_FULL_SIZE_LENGTHS = { default: 10, withTrailing: 7 };
 /** The text is already about twice the body size, and would not fit if it doubled again. */
 const MAX_INPUT_FONT_SCALE = 1.2;
 
 type Props = TextFieldBinding &
   Readonly<{
     label: string;
-    readback?: string;
+    readback: string;
     /** A red note that, unlike `error`, does not block the calculation. */
     warning?: string;
     /** Replaces the clear button. */
@@ -40,9 +40,11 @@ export function LargeAmountField({
   const ownInputRef = useRef<TextInput>(null);
   const textInputRef = inputRef ?? ownInputRef;
   const { value, error } = binding;
-  const variant = value.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'amountInput';
+  const variant =
+    value.length > MAX_FULL_SIZE_LENGTHS[trailing ? 'withTrailing' : 'default']
+      ? 'title'
+      : 'amountInput';
   const hasAlert = error !== undefined || warning !== undefined;
-  const readbackText = readback ?? getAmountReadback(binding);
 
   const clearText = useLatestCallback(() => {
     binding.onChange('');
@@ -96,9 +98,9 @@ export function LargeAmountField({
       </WrappingRow>
       <FieldError message={error} />
       {error === undefined && warning !== undefined && <FieldAlert message={warning} />}
-      {!hasAlert && readbackText !== undefined && (
+      {!hasAlert && (
         <AppText variant="caption" color="textSecondary">
-          {readbackText}
+          {readback}
         </AppText>
       )}
     </View>
@@ -113,7 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.primary,
   },
   invalid: { borderBottomColor: colors.danger },
-  inputArea: { flexGrow: 1, flexBasis: 140 },
+  inputArea: { flexGrow: 1, width: 140 },
   input: { marginRight: spacing.xl },
   unitOverlay: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
   spacerText: { flexShrink: 1, opacity: 0 },

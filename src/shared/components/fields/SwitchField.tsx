@@ -30,13 +30,14 @@ export const SwitchField = memo(function SwitchField({
       </Pressable>
       <View>
         <Switch
+          accessible
           accessibilityLabel={label}
           accessibilityHint={caption}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
           thumbColor={colors.onHero}
-          trackColor={{ false: colors.switchTrack, true: colors.primary }}
+          trackColor={{ false: colors.inactive, true: colors.primary }}
         />
       </View>
     </View>

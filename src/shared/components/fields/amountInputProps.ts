@@ -1,7 +1,7 @@
 import type { TextInputProps } from 'react-native';
 import { canonicalizeAmountText, groupAmountText, parseAmountText } from '../../form/amountText';
 import type { TextFieldBinding } from '../../form/bindForm';
-import { formatKoreanWon, KOREAN_UNIT_VALUES } from '../../format/numberFormat';
+import { formatKoreanWon } from '../../format/numberFormat';
 
 /** Returns the keypad and digit-grouping behavior that every amount field shares. */
 export function getAmountInputProps({
@@ -24,9 +24,9 @@ export function getAmountInputProps({
   };
 }
 
-/** Restates a valid amount in Korean units. Returns undefined when that would add nothing. */
+/** Restates a valid, positive amount in Korean units. */
 export function getAmountReadback({ value, error }: TextFieldBinding): string | undefined {
   const amount = parseAmountText(value);
-  const hasKoreanUnit = typeof amount === 'number' && amount >= KOREAN_UNIT_VALUES.만;
-  return hasKoreanUnit && error === undefined ? formatKoreanWon(amount) : undefined;
+  const isPositive = typeof amount === 'number' && amount > 0;
+  return isPositive && error === undefined ? formatKoreanWon(amount) : undefined;
 }

@@ -30,6 +30,8 @@ test.each([
   ['3.000.000', 'fraction'],
   ['1억 2000', 'syntax'],
   ['삼백만', 'syntax'],
+  ['74,350 7,430', 'syntax'],
+  ['74350\t743', 'syntax'],
   ['3e6', 'syntax'],
   ['원', 'syntax'],
 ])('rejects "%s" as %s', (text, expected) => {
