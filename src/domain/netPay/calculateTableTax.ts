@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import memoizeOne from 'memoize-one';
 import { MONTHS_PER_YEAR } from '../calendarDate';
 import type { RateSet } from '../rates/rateSet';
 import { truncateToTenWon, truncateToThousandWon } from '../rounding';
@@ -43,10 +44,16 @@ export function calculateTableTax(
   dependents: number,
   rates: RateSet,
 ): TableTax {
-  const cell = calculateTableCell(findPayBand(taxablePay, rates), dependents, rates);
+  const cell = getTableCell(Math.min(taxablePay, rates.withholdingTable.maxPay), dependents, rates);
   const highPayTax = calculateHighPayTax(taxablePay, rates);
   return { cell, highPayTax, amount: cell.monthlyTax.amount + (highPayTax?.amount ?? 0) };
 }
+
+// The required gross search asks for the table's last row on each of its many high-pay iterations.
+const getTableCell = memoizeOne(
+  (taxablePay: number, dependents: number, rates: RateSet): TableCell =>
+    calculateTableCell(findPayBand(taxablePay, rates), dependents, rates),
+);
 
 function findPayBand(taxablePay: number, rates: RateSet): PayBand {
   const { bands, maxPay } = rates.withholdingTable;

@@ -15,7 +15,7 @@ export const CALCULATION_TYPES: readonly CalculationType[] = ['net', 'hourly', '
 export const CALCULATORS: Readonly<Record<CalculationType, CalculatorMetadata>> = {
   net: {
     label: '실수령액',
-    caption: '4대보험·세금 빼고 얼마',
+    caption: '보험·세금 빼고 얼마',
     icon: 'wallet',
     tone: 'primary',
     route: 'NetPay',

@@ -48,7 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'flex-start',
     padding: spacing.lg,
-    paddingRight: 0,
+    paddingRight: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
