@@ -5,6 +5,7 @@ import {
   goBack,
   openTab,
   pressButton,
+  setSwitch,
   typeText,
 } from '../../../../test/actions';
 import { renderApp } from '../../../../test/renderApp';
@@ -85,4 +86,16 @@ test('an empty long-term care line follows a typed health premium of 0', () => {
   fillFields({ 건강보험: '0', 실지급액: '3200510' });
 
   expect(screen.getByText('실지급액이 공제 내역과 맞아요.')).toBeOnTheScreen();
+});
+
+test('names the table tax when the form has the flat tax', async () => {
+  await goBack();
+  await goBack();
+  await pressButton('상세 조건');
+  setSwitch('외국인 단일세율', true);
+  await pressButton('계산하기');
+  await pressButton('명세서와 맞춰 보기');
+  fillFields({ 소득세: '102770' });
+
+  expect(screen.getByText('단일세율이 아닌 보통 세율이면 이 금액이 나와요.')).toBeOnTheScreen();
 });

@@ -112,3 +112,11 @@ test('a response after stopChecks stores nothing', async () => {
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+test('an older file does not overwrite a newer set whose read failed at launch', async () => {
+  await downloadFile({ ...rateSet2027, taxTableVersion: '2027.2.0' });
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('disk I/O error'));
+  await downloadFile(rateSet2027);
+
+  expect((await launchStore()).getState().rateSets[1].taxTableVersion).toBe('2027.2.0');
+});

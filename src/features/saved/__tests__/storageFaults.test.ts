@@ -59,6 +59,14 @@ describe('saving', () => {
     expect(await asyncStorageSavedStore.countRecords()).toBe(1);
   });
 
+  test('a second tap right after the sheet closes does not reopen it', async () => {
+    await openSaveSheet();
+    await pressButton('저장');
+    await pressButton('저장');
+
+    expect(screen.queryByLabelText('이름')).toBeNull();
+  });
+
   test('a failed write says so and keeps the typed name', async () => {
     await openSaveSheet();
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(STORAGE_ERROR);
