@@ -11,3 +11,5 @@ export const leaveOptionsSchema = z.object({
 export type LeaveBasis = z.infer<typeof leaveBasisSchema>;
 export type LeaveOptions = Readonly<z.infer<typeof leaveOptionsSchema>>;
 export type LeaveInput = Employment & LeaveOptions;
+
+export const DEFAULT_LEAVE_BASIS: LeaveBasis = 'hireDate';

@@ -1,5 +1,6 @@
 import { MAX_AMOUNT } from '../limits';
 import type { RateSet } from '../rates/rateSet';
+import { roundUpToMultiple } from '../rounding';
 import { getAnnualDivisor } from './calculateMonthlyGross';
 import { calculateNetPay } from './calculateNetPay';
 import type { NetPayConditions } from './netPayInput';
@@ -21,17 +22,13 @@ export function findRequiredGross(
   rateSet: RateSet,
 ): RequiredGross | null {
   const nonTaxable = conditions.mode === 'employee' ? conditions.nonTaxable : 0;
-  let gross = roundUpToIncrement(Math.max(nonTaxable + 1, targetNetPay));
+  let gross = roundUpToMultiple(Math.max(nonTaxable + 1, targetNetPay), GROSS_INCREMENT);
   while (gross <= MAX_AMOUNT) {
     const { netPay } = calculateNetPay({ ...conditions, period: 'monthly', gross }, rateSet);
     if (netPay >= targetNetPay) {
       return { monthlyGross: gross, annualGross: gross * getAnnualDivisor(conditions), netPay };
     }
-    gross += roundUpToIncrement(targetNetPay - netPay);
+    gross += roundUpToMultiple(targetNetPay - netPay, GROSS_INCREMENT);
   }
   return null;
-}
-
-function roundUpToIncrement(amount: number): number {
-  return Math.ceil(amount / GROSS_INCREMENT) * GROSS_INCREMENT;
 }

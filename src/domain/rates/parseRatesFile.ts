@@ -1,7 +1,7 @@
 import { parseRateSet } from './parseRateSet';
 import type { RateSet } from './rateSet';
 
-export const MAX_RATES_FILE_BYTES = 256 * 1024;
+const MAX_RATES_FILE_BYTES = 256 * 1024;
 
 /** Parses the text of a rates file. Throws if it is too large, not JSON or not a valid rate set. */
 export function parseRatesFile(text: string): RateSet {

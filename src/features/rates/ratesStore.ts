@@ -51,7 +51,7 @@ export function createRatesStore(
   const enqueueWrite = createTaskQueue();
   let pendingCheck: Promise<CheckOutcome | null> | null = null;
   let isStopped = false;
-  let lastFailure: string | null = null;
+  let lastFailureTimestamp: string | null = null;
   let hasUnreadableSettings = false;
 
   return createStore<RatesState>((set, get) => {
@@ -90,7 +90,8 @@ export function createRatesStore(
     async function runCheck(): Promise<CheckOutcome | null> {
       set({ isChecking: true });
       const outcome = await requestRates();
-      lastFailure = outcome && isSuccessfulOutcome(outcome) ? null : new Date().toISOString();
+      lastFailureTimestamp =
+        outcome && isSuccessfulOutcome(outcome) ? null : new Date().toISOString();
       pendingCheck = null;
       set({ isChecking: false, lastOutcome: outcome });
       return outcome;
@@ -124,7 +125,7 @@ export function createRatesStore(
 
       async checkRatesIfDue() {
         if (isRecent(get().settings.lastRateCheck, CHECK_INTERVAL_MS)) return;
-        if (isRecent(lastFailure, RETRY_INTERVAL_MS)) return;
+        if (isRecent(lastFailureTimestamp, RETRY_INTERVAL_MS)) return;
         await get().checkRates();
       },
 

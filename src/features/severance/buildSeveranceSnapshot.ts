@@ -1,5 +1,6 @@
 import { getWeeklyHours } from '@/domain/employment';
 import { calculateAnnualLeave } from '@/domain/leave/calculateAnnualLeave';
+import { DEFAULT_LEAVE_BASIS } from '@/domain/leave/leaveInput';
 import type { RateSet } from '@/domain/rates/rateSet';
 import { assessEligibility } from '@/domain/severance/assessEligibility';
 import { calculateSeverance } from '@/domain/severance/calculateSeverance';
@@ -151,7 +152,7 @@ function describeConditions({
     describeNonZero('출국만기보험금', wages?.departureInsurancePayout),
     leaveOptions && {
       label: '연차 기준',
-      text: LEAVE_BASIS_LABELS[leaveOptions.leaveBasis ?? 'hireDate'],
+      text: LEAVE_BASIS_LABELS[leaveOptions.leaveBasis ?? DEFAULT_LEAVE_BASIS],
     },
   ]);
 }

@@ -19,7 +19,7 @@ export function getSeveranceHeadline(
     : { title: '재직일수', amount: serviceDays, unit: 'days' };
 }
 
-/** Shows the remaining days when there is no ordinary wage to price them. */
+/** Shows the remaining days when `unusedLeavePay` is null. */
 export function getLeaveHeadline({ unusedLeavePay, remainingDays }: LeaveResult): Headline {
   return unusedLeavePay === null
     ? { title: HEADLINE_TITLES.leave, amount: remainingDays, unit: 'days' }

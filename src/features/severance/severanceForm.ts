@@ -1,5 +1,5 @@
 import { getWeeklyHours } from '@/domain/employment';
-import type { LeaveBasis } from '@/domain/leave/leaveInput';
+import { DEFAULT_LEAVE_BASIS, type LeaveBasis } from '@/domain/leave/leaveInput';
 import { FULL_TIME_WEEKLY_HOURS } from '@/domain/workingHours';
 import { toAmountText } from '@/shared/form/amountText';
 import type { FormState, FormStore } from '@/shared/form/createFormStore';
@@ -35,7 +35,7 @@ export function createDefaultSeveranceValues(): SeveranceFormValues {
     leavePay: '',
     excludedDays: '0',
     departureInsurancePayout: '',
-    leaveBasis: 'hireDate',
+    leaveBasis: DEFAULT_LEAVE_BASIS,
     usedLeaveDays: '0',
   };
 }
@@ -60,7 +60,7 @@ export function toSeveranceFormValues({
     leavePay: toAmountText(wages?.leavePay),
     excludedDays: String(wages?.excludedDays ?? 0),
     departureInsurancePayout: toAmountText(wages?.departureInsurancePayout),
-    leaveBasis: leaveOptions?.leaveBasis ?? 'hireDate',
+    leaveBasis: leaveOptions?.leaveBasis ?? DEFAULT_LEAVE_BASIS,
     usedLeaveDays: String(leaveOptions?.usedLeaveDays ?? 0),
   };
 }

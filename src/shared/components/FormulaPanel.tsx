@@ -29,7 +29,7 @@ export function FormulaPanel({ details }: Readonly<{ details: FormulaDetails }>)
               </WrappingRow>
               {step.formula !== undefined && (
                 <AppText variant="caption" color="textSecondary">
-                  {bindOperators(step.formula)}
+                  {insertNonBreakingSpaces(step.formula)}
                 </AppText>
               )}
             </View>
@@ -37,7 +37,7 @@ export function FormulaPanel({ details }: Readonly<{ details: FormulaDetails }>)
           <Divider />
         </View>
       )}
-      <AppText variant="detailStrong">{bindOperators(formula)}</AppText>
+      <AppText variant="detailStrong">{insertNonBreakingSpaces(formula)}</AppText>
       {explanations.map((explanation) => (
         <AppText key={explanation} variant="detail" color="textSecondary">
           {explanation}
@@ -53,7 +53,7 @@ export function FormulaPanel({ details }: Readonly<{ details: FormulaDetails }>)
 }
 
 /** Joins each operator to its right operand, so that a wrapped line starts with the operator. */
-function bindOperators(formula: string): string {
+function insertNonBreakingSpaces(formula: string): string {
   return formula.replace(/([=+−×÷]) /g, '$1\u00A0');
 }
 

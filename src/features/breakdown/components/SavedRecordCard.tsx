@@ -37,7 +37,7 @@ export function SavedRecordCard({
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function overwriteWith(snapshot: CalculationSnapshot): Promise<void> {
+  async function overwriteSavedRecord(snapshot: CalculationSnapshot): Promise<void> {
     await overwriteRecord(record.id, snapshot);
     onRecalculatedChange(null);
     playSuccessHaptic();
@@ -88,7 +88,7 @@ export function SavedRecordCard({
           message={`${record.summary.basis} 결과가 ${recalculated.summary.basis} 결과로 바뀌어요. 둘 다 남기려면 새로 저장을 눌러 주세요.`}
           confirmLabel="덮어쓰기"
           failureMessage="덮어쓰지 못했어요. 저장한 결과는 그대로 있어요"
-          onConfirm={() => overwriteWith(recalculated)}
+          onConfirm={() => overwriteSavedRecord(recalculated)}
           onClose={() => setIsConfirming(false)}
         />
       )}

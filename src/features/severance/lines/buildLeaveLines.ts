@@ -1,6 +1,6 @@
 import { MONTHLY_GRANTS_HIRED_FROM } from '@/domain/leave/buildGrantSchedule';
 import type { LeaveResult } from '@/domain/leave/calculateAnnualLeave';
-import type { LeaveInput } from '@/domain/leave/leaveInput';
+import { DEFAULT_LEAVE_BASIS, type LeaveInput } from '@/domain/leave/leaveInput';
 import { compactList } from '@/shared/compactList';
 import { formatLongDate } from '@/shared/format/dateFormat';
 import { describeRounding } from '@/shared/format/formulaFormat';
@@ -30,7 +30,7 @@ const SHORT_HOURS_LINE = buildNoteLine({
 
 export function buildLeaveLines(input: LeaveInput, result: LeaveResult): LineDraft[] {
   if (!result.isEligible) return [SHORT_HOURS_LINE];
-  const rows = buildLeaveTableRows(result, input.leaveBasis ?? 'hireDate');
+  const rows = buildLeaveTableRows(result, input.leaveBasis ?? DEFAULT_LEAVE_BASIS);
   const buildGrantLines = (status: LeaveTableRow['status']): LineDraft[] =>
     rows.filter((row) => row.status === status).map((row) => buildGrantLine(row, result));
 
@@ -51,7 +51,7 @@ export function buildLeaveLines(input: LeaveInput, result: LeaveResult): LineDra
 }
 
 function buildTotalLine(
-  { start, leaveBasis = 'hireDate' }: LeaveInput,
+  { start, leaveBasis = DEFAULT_LEAVE_BASIS }: LeaveInput,
   result: LeaveResult,
   rows: readonly LeaveTableRow[],
 ): LineDraft {

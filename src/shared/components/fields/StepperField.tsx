@@ -38,7 +38,7 @@ export const StepperField = memo(function StepperField({
   const width = Math.max(MIN_VALUE_WIDTH * fontScale, contentWidth);
   const paddingRight = unitWidth + (width - contentWidth) / 2;
 
-  function stepTo(stepIndex: number): void {
+  function setStepIndex(stepIndex: number): void {
     onChange(String(Math.min(max, Math.max(min, stepIndex * step))));
   }
 
@@ -50,7 +50,7 @@ export const StepperField = memo(function StepperField({
           size={18}
           label={`${label} 줄이기`}
           isDisabled={quantity <= min}
-          onPress={() => stepTo(Math.ceil(quantity / step) - 1)}
+          onPress={() => setStepIndex(Math.ceil(quantity / step) - 1)}
         />
         <View style={[styles.valueArea, { width }]}>
           <AppText
@@ -79,7 +79,7 @@ export const StepperField = memo(function StepperField({
           size={18}
           label={`${label} 늘리기`}
           isDisabled={quantity >= max}
-          onPress={() => stepTo(Math.floor(quantity / step) + 1)}
+          onPress={() => setStepIndex(Math.floor(quantity / step) + 1)}
         />
       </View>
     </InlineField>
